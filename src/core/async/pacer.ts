@@ -1,0 +1,13 @@
+const SLICE_MS = 12;
+
+/** Awaited inside a long loop: gives the screen a turn once the loop has run for a frame. */
+export type Pacer = () => Promise<void>;
+
+export function createPacer(): Pacer {
+  let sliceStart = Date.now();
+  return async () => {
+    if (Math.abs(Date.now() - sliceStart) < SLICE_MS) return;
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    sliceStart = Date.now();
+  };
+}
