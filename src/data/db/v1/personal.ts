@@ -1,0 +1,18 @@
+export const PERSONAL_TABLES = `
+CREATE TABLE journal_entries (
+  id TEXT PRIMARY KEY,
+  date TEXT NOT NULL UNIQUE,
+  line TEXT NOT NULL,
+  sleepAltitudeM INTEGER NOT NULL,
+  createdAt TEXT NOT NULL,
+  updatedAt TEXT NOT NULL
+);
+CREATE TABLE expenses (
+  id TEXT PRIMARY KEY,
+  date TEXT NOT NULL,
+  amountPaisa INTEGER NOT NULL,
+  category TEXT NOT NULL,
+  note TEXT,
+  createdAt TEXT NOT NULL
+);
+`;

@@ -1,0 +1,1 @@
+export { default as preferenceStorage } from '@react-native-async-storage/async-storage';
