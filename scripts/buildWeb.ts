@@ -1,0 +1,3 @@
+import { buildWebAppIfStale } from '../backend/preview/webApp';
+
+void buildWebAppIfStale();
