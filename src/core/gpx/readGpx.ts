@@ -1,0 +1,56 @@
+import { TextDecoder } from '@exodus/bytes/encoding.js';
+import { getEncoding } from 'encoding-sniffer/sniffer';
+import { checkGpxSize, GpxError } from './gpxError';
+import { outlineGpx } from './outline';
+import { parseName, parsePoints, type GpxPoint } from './points';
+import { runSteps, type Progress } from './steps';
+
+export { GpxError, type GpxPoint };
+
+const BYTES_PER_STEP = 64 * 1024;
+
+export interface GpxFile {
+  name: string | null;
+  /** None is empty. Nothing was walked between the end of one and the start of the next. */
+  segments: GpxPoint[][];
+}
+
+function* decode(bytes: Uint8Array): Generator<number, string> {
+  const decoder = new TextDecoder(getEncoding(bytes, { defaultEncoding: 'utf-8' }));
+  const parts: string[] = [];
+  for (let at = 0; at < bytes.length; at += BYTES_PER_STEP) {
+    parts.push(decoder.decode(bytes.subarray(at, at + BYTES_PER_STEP), { stream: true }));
+    yield at / bytes.length;
+  }
+  return parts.join('');
+}
+
+function* parseBatches(batches: string[]): Generator<number, GpxPoint[]> {
+  const points: GpxPoint[] = [];
+  for (const [index, batch] of batches.entries()) {
+    parsePoints(batch, points);
+    yield index / batches.length;
+  }
+  return points;
+}
+
+/** Reads a whole GPX file without holding the JS thread, or throws a `GpxError`. */
+export async function readGpx(
+  bytes: Uint8Array,
+  options: Progress & { withTimes?: boolean } = {},
+): Promise<GpxFile> {
+  checkGpxSize(bytes.length);
+  const { lines, name } = await runSteps(
+    outlineGpx(await runSteps(decode(bytes), options, 0, 0.05), options.withTimes ?? false),
+    options,
+    0.05,
+    0.3,
+  );
+  if (lines.count === 0) throw new GpxError('no_points', 'No track points found');
+  const points = await runSteps(parseBatches(lines.batches), options, 0.3, 0.9);
+  const starts = lines.segmentStarts;
+  return {
+    name: name === null ? null : parseName(name),
+    segments: starts.map((start, index) => points.slice(start, starts[index + 1])),
+  };
+}
