@@ -42,4 +42,6 @@ export interface MapSources {
   relief: Relief;
   /** Paths of the recordings in the sources' walks folder. */
   walkFiles: string[];
+  /** The month of the oldest extract, or null if one does not say. */
+  dataDate: string | null;
 }
