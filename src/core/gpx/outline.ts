@@ -1,4 +1,5 @@
 import { GpxError } from './gpxError';
+import { parseName } from './points';
 import { TagCursor } from './tagCursor';
 
 const POINTS_PER_BATCH = 200;
@@ -7,10 +8,13 @@ const LONGEST_PIECE = 10_000;
 
 /** The tracks of a file, or its routes, as XML that is still to be parsed. */
 export class LineXml {
-  /** Point elements, a few hundred to a string, stripped of the children that are not needed. */
+  /**
+   * Points as `<p lat lon>height<t>time</t></p>`, a few hundred to a string. The parser's cost is
+   * by the tag and by the character, so it is given no more than this.
+   */
   readonly batches: string[] = [];
   readonly segmentStarts: number[] = [];
-  /** The name element of the first line that has both a name and points. */
+  /** The name of the first line that has both a name and points. */
   name: string | null = null;
   count = 0;
   private pieces: string[] = [];
@@ -50,24 +54,26 @@ function notGpx(why: string): GpxError {
 export function* outlineGpx(xml: string, withTimes: boolean): Generator<number, GpxOutline> {
   if (!/^\s*</.test(xml)) throw notGpx(xml.trim() ? 'it is not XML' : 'it is empty, with no XML');
   const tag = new TagCursor(xml);
-  const piece = (from: number): string => {
-    if (tag.end - from > LONGEST_PIECE) throw tag.malformed(`an overlong <${tag.name}>`);
-    return xml.slice(from, tag.end);
+  const piece = (from: number, to: number): string => {
+    if (to - from > LONGEST_PIECE) throw tag.malformed(`an overlong <${tag.name}>`);
+    return xml.slice(from, to);
   };
+  let contentStart = 0;
+  const content = (): string => piece(contentStart, tag.start);
   const tracks = new LineXml();
   const routes = new LineXml();
   const path: string[] = [];
   let fileName: string | null = null;
   let line: { xml: LineXml; name: string | null; countBefore: number } | null = null;
   let pointDepth = -1;
-  let lastOpenedAt = 0;
+  let hasHeight = false;
 
   for (let step = 1; tag.advance(); step++) {
     if (step % TAGS_PER_STEP === 0) yield tag.end / xml.length;
     const { name, depth } = tag;
     if (tag.opens) {
       path[depth] = name;
-      lastOpenedAt = tag.start;
+      contentStart = tag.end;
       if (depth === 0 && name !== 'gpx') throw notGpx(`its XML starts with <${name}>`);
       if (depth === 1 && (name === 'trk' || name === 'rte')) {
         const lineXml = name === 'trk' ? tracks : routes;
@@ -75,27 +81,30 @@ export function* outlineGpx(xml: string, withTimes: boolean): Generator<number, 
       } else if (line && pointDepth < 0 && name === `${path[1]}pt`) {
         if (depth === 2 || (depth === 3 && path[2] === 'trkseg')) {
           pointDepth = depth;
-          line.xml.add(piece(tag.start));
+          hasHeight = false;
+          line.xml.add(`<p${piece(tag.nameEnd, tag.end)}`);
         }
       }
     }
     if (!tag.closes) continue;
     if (!line) {
       const isFileName = name === 'name' && (depth === 1 || path[depth - 1] === 'metadata');
-      if (isFileName) fileName ??= piece(lastOpenedAt);
+      if (isFileName) fileName ??= parseName(content());
     } else if (pointDepth < 0) {
-      if (name === 'name' && depth === 2) line.name = piece(lastOpenedAt);
+      if (name === 'name' && depth === 2) line.name = parseName(content());
       else if (name === 'trkseg' || depth === 1) line.xml.endSegment();
       if (depth === 1) {
         if (line.xml.count > line.countBefore) line.xml.name ??= line.name;
         line = null;
       }
     } else if (depth === pointDepth) {
-      if (!tag.opens) line.xml.add(piece(tag.start));
+      if (!tag.opens) line.xml.add('</p>');
       line.xml.endPoint();
       pointDepth = -1;
-    } else if (depth === pointDepth + 1 && (name === 'ele' || (withTimes && name === 'time'))) {
-      line.xml.add(piece(lastOpenedAt));
+    } else if (depth === pointDepth + 1) {
+      if (name === 'ele' && !hasHeight) line.xml.add(content());
+      else if (name === 'time' && withTimes) line.xml.add(`<t>${content()}</t>`);
+      hasHeight ||= name === 'ele';
     }
   }
   if (path.length === 0) throw notGpx('its XML has no <gpx>');

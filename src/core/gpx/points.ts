@@ -4,15 +4,13 @@ import { GpxError } from './gpxError';
 export type GpxPoint = [lon: number, lat: number, ele: number | null, timeMs?: number | null];
 
 type XmlText = { '#text'?: string }[];
-type PointChildren = { ele?: XmlText; time?: XmlText }[];
 interface PointElement {
   ':@'?: { lat?: string; lon?: string };
-  trkpt?: PointChildren;
-  rtept?: PointChildren;
+  p: { '#text'?: string; t?: XmlText }[];
 }
 
 // Values stay text: left to the parser, the name 007 would become the number 7.
-const AS_TEXT = { parseTagValue: false, removeNSPrefix: true, preserveOrder: true, jPath: false };
+const AS_TEXT = { parseTagValue: false, preserveOrder: true, jPath: false };
 const nameParser = new XMLParser({ ...AS_TEXT, trimValues: false, htmlEntities: true });
 const pointParser = new XMLParser({
   ...AS_TEXT,
@@ -28,7 +26,7 @@ const NO_VALUE = /^\s*(NaN|null)?\s*$/;
 const textOf = (nodes: XmlText): string => nodes.map((node) => node['#text']).join('');
 
 export function parseName(xml: string): string | null {
-  const [element] = nameParser.parse(xml) as { name?: XmlText }[];
+  const [element] = nameParser.parse(`<name>${xml}</name>`) as { name?: XmlText }[];
   return (
     textOf(element?.name ?? [])
       .replace(/\s+/g, ' ')
@@ -60,12 +58,13 @@ export function parsePoints(xml: string, points: GpxPoint[]): void {
     const pointNo = points.length + 1;
     const lat = decimal(element[':@']?.lat ?? '', 'latitude', pointNo, 90);
     const lon = decimal(element[':@']?.lon ?? '', 'longitude', pointNo, 180);
-    const point: GpxPoint = [lon, lat, null];
-    for (const { ele, time } of element.trkpt ?? element.rtept ?? []) {
-      const height = ele && textOf(ele);
-      if (height && !NO_VALUE.test(height)) point[2] = decimal(height, 'height', pointNo);
-      if (time) point[3] = timeOf(textOf(time));
+    let height = '';
+    let time: XmlText | undefined;
+    for (const child of element.p) {
+      height += child['#text'] ?? '';
+      time ??= child.t;
     }
-    points.push(point);
+    const ele = NO_VALUE.test(height) ? null : decimal(height, 'height', pointNo);
+    points.push(time ? [lon, lat, ele, timeOf(textOf(time))] : [lon, lat, ele]);
   }
 }

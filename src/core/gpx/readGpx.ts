@@ -2,7 +2,7 @@ import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { getEncoding } from 'encoding-sniffer/sniffer';
 import { checkGpxSize, GpxError } from './gpxError';
 import { outlineGpx } from './outline';
-import { parseName, parsePoints, type GpxPoint } from './points';
+import { parsePoints, type GpxPoint } from './points';
 import { runSteps, type Progress } from './steps';
 
 export { GpxError, type GpxPoint };
@@ -50,7 +50,7 @@ export async function readGpx(
   const points = await runSteps(parseBatches(lines.batches), options, 0.3, 0.9);
   const starts = lines.segmentStarts;
   return {
-    name: name === null ? null : parseName(name),
+    name,
     segments: starts.map((start, index) => points.slice(start, starts[index + 1])),
   };
 }

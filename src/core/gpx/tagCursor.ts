@@ -22,6 +22,7 @@ export class TagCursor {
   /** The number of elements around this one. */
   depth = 0;
   start = 0;
+  nameEnd = 0;
   end = 0;
   private readonly unclosed: string[] = [];
 
@@ -43,6 +44,7 @@ export class TagCursor {
     const match = TAG.exec(xml);
     if (!match) throw xml.includes('>', start) ? this.malformed('a broken tag') : this.cutOff();
     const fullName = match[2] ?? '';
+    this.nameEnd = start + 1 + fullName.length;
     this.end = TAG.lastIndex;
     this.name = fullName.slice(fullName.indexOf(':') + 1);
     this.opens = second !== '/';
