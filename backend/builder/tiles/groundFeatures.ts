@@ -1,0 +1,125 @@
+// The ground as OpenStreetMap and the elevation files describe it.
+import { extentOf, type LonLat } from '@core/geo/coordinates';
+import { METRES_PER_DEGREE } from '@core/geo/distance';
+import { drawableName } from '@core/map/lettering';
+import {
+  CONTOUR_STEPS,
+  TILE_ZOOMS,
+  type ContourStep,
+  type CoverKind,
+  type WayKind,
+} from '@core/map/tileSchema';
+import type { OsmArea, OsmData, OsmLine, Tags } from '../sources/model';
+import type { Contour } from './contours';
+import { heightLabels, type MapFeature, type MapFeatures } from './features';
+
+function lookup<Kind extends string>(groups: Record<Kind, string>): Map<string | undefined, Kind> {
+  const entries = Object.entries(groups) as [Kind, string][];
+  return new Map(entries.flatMap(([kind, values]) => values.split(' ').map((v) => [v, kind])));
+}
+
+/** Values of `natural` and `landuse`. */
+const COVERS = lookup<CoverKind>({
+  forest: 'forest wood',
+  grass: 'grass grassland meadow heath scrub',
+  farm: 'farmland orchard',
+  rock: 'sand beach shingle scree bare_rock',
+  settlement: 'residential commercial retail industrial',
+  glacier: 'glacier',
+  water: 'water reservoir',
+});
+
+/** Values of `highway` and `aeroway`. */
+const WAYS = lookup<WayKind>({
+  highway: 'motorway motorway_link trunk trunk_link primary primary_link secondary secondary_link',
+  road: 'tertiary tertiary_link unclassified road',
+  street: 'residential living_street service pedestrian',
+  track: 'track',
+  path: 'path footway steps bridleway cycleway',
+  runway: 'runway',
+});
+
+const WAY_ZOOMS: Record<WayKind, number> = {
+  highway: 6,
+  road: 10,
+  street: 12,
+  track: 11,
+  path: 11,
+  runway: 11,
+};
+const CONTOUR_ZOOMS: Record<ContourStep, number> = { 1000: 10, 200: 11, 100: 12, 50: 12, 25: 12 };
+const SMALLEST_COVER_PIXELS = 5;
+const METRES_PER_PIXEL_AT_ZOOM_0 = 69_000;
+
+const isSet = (value: string | undefined): true | undefined =>
+  value !== undefined && value !== 'no' ? true : undefined;
+
+export const coverKindOf = (tags: Tags): CoverKind | undefined =>
+  COVERS.get(tags.natural) ?? COVERS.get(tags.landuse);
+
+/** The zoom at which an outline grows to `pixels` across. */
+export function zoomToSpan(outline: LonLat[], pixels: number): number {
+  const [west, south, east, north] = extentOf(outline);
+  const metres = Math.sqrt((east - west) * (north - south)) * METRES_PER_DEGREE;
+  return Math.log2((pixels * METRES_PER_PIXEL_AT_ZOOM_0) / metres);
+}
+
+function coverOf({ tags, polygons }: OsmArea): MapFeature<'cover'>[] {
+  const kind = coverKindOf(tags);
+  if (!kind) return [];
+  const firstZoom = kind === 'glacier' || kind === 'water' ? 0 : kind === 'forest' ? 9 : 11;
+  return polygons.map((coordinates) => ({
+    minZoom: Math.max(firstZoom, zoomToSpan(coordinates[0] ?? [], SMALLEST_COVER_PIXELS)),
+    geometry: { type: 'Polygon', coordinates },
+    properties: { kind },
+  }));
+}
+
+function wayOf({ tags, line }: OsmLine): MapFeature<'way'> | [] {
+  const kind = WAYS.get(tags.highway ?? tags.aeroway);
+  if (!kind) return [];
+  return {
+    minZoom: WAY_ZOOMS[kind],
+    geometry: { type: 'LineString', coordinates: line },
+    properties: { kind, isBridge: isSet(tags.bridge) },
+  };
+}
+
+function waterwayOf({ tags, line }: OsmLine): MapFeature<'waterway'> | [] {
+  const kind = tags.waterway;
+  if (kind !== 'river' && kind !== 'stream') return [];
+  const name = drawableName(tags['name:en'] ?? tags.name);
+  return {
+    minZoom: kind === 'river' ? TILE_ZOOMS.min : name ? 10 : 11,
+    geometry: { type: 'LineString', coordinates: line },
+    properties: { kind, name, isSeasonal: isSet(tags.intermittent) },
+  };
+}
+
+function buildingOf({ tags, polygons }: OsmArea): MapFeature<'building'> | [] {
+  if (!isSet(tags.building)) return [];
+  return {
+    minZoom: TILE_ZOOMS.max,
+    geometry: { type: 'MultiPolygon', coordinates: polygons },
+    properties: {},
+  };
+}
+
+function contourOf({ metres, line }: Contour): MapFeature<'contour'> {
+  const step = CONTOUR_STEPS.find((candidate) => metres % candidate === 0)!;
+  return {
+    minZoom: CONTOUR_ZOOMS[step],
+    geometry: { type: 'LineString', coordinates: line },
+    properties: step >= 200 ? { step, ...heightLabels(metres) } : { step },
+  };
+}
+
+export function groundFeatures({ lines, areas }: OsmData, contours: Contour[]): MapFeatures {
+  return {
+    cover: areas.flatMap(coverOf),
+    contour: contours.map(contourOf),
+    waterway: lines.flatMap(waterwayOf),
+    way: lines.flatMap(wayOf),
+    building: areas.flatMap(buildingOf),
+  };
+}
