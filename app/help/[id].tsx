@@ -1,0 +1,1 @@
+export { SafetyCardScreen as default } from '@features/safety/SafetyCardScreen';

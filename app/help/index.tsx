@@ -1,0 +1,1 @@
+export { SafetyOverlay as default } from '@features/safety/SafetyScreen';

@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { Page } from '@ui/Page';
+import { CreditsSection } from './CreditsSection';
+import { UnitsSection } from './UnitsSection';
+
+export function SettingsScreen(): ReactElement {
+  return (
+    <Page title="Settings" kind="stack">
+      <UnitsSection />
+      <CreditsSection />
+    </Page>
+  );
+}
