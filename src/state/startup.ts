@@ -1,8 +1,15 @@
+import { startAnalytics } from './analytics/analytics';
+import { restorePack } from './pack/installed';
 import { rememberedValuesLoaded } from './remembered';
 import { openStorage } from './storage';
+import { loadTracks } from './tracks/tracks';
 
 /** Starts all that needs the database. Safety does not wait for it. */
 export async function startUp(): Promise<void> {
-  const [isOpen] = await Promise.all([openStorage(), rememberedValuesLoaded()]);
-  if (!isOpen) return;
+  await openStorage(async () => {
+    await rememberedValuesLoaded();
+    await restorePack();
+    await loadTracks();
+    startAnalytics();
+  });
 }

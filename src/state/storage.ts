@@ -6,14 +6,13 @@ export type StorageStatus = 'opening' | 'open' | 'newer' | 'unreadable';
 
 export const useStorage = create<{ status: StorageStatus }>(() => ({ status: 'opening' }));
 
-/** Resolves to whether the database opened. */
-export async function openStorage(): Promise<boolean> {
+/** Opens the database and runs the first reads, since damage may show only in those. */
+export async function openStorage(firstReads: () => Promise<void>): Promise<void> {
   try {
     await appDatabase();
     useStorage.setState({ status: 'open' });
-    return true;
+    await firstReads();
   } catch (error) {
     useStorage.setState({ status: error instanceof NewerDatabaseError ? 'newer' : 'unreadable' });
-    return false;
   }
 }
