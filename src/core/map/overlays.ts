@@ -1,0 +1,113 @@
+import type { LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
+import { highlightLayers, trackLayers, trailLayers } from './layers/lines';
+import { lesserNameLayers, peakLayer } from './layers/names';
+import type { MapLook } from './layers/parts';
+import { POI_LAYER_IDS, poiLayers } from './layers/pois';
+import { mapPalette, type MapPalette } from './palette';
+
+/** The GeoJSON sources that the map screen feeds. */
+export const OVERLAY_SOURCES = {
+  /** Lines. */
+  highlight: 'highlight',
+  /** Lines. */
+  tracks: 'tracks',
+  /** A polygon. */
+  accuracy: 'accuracy',
+  /** A point with `isStale`. */
+  position: 'position',
+  /** A point. */
+  selected: 'selected',
+} as const;
+
+/** Their features carry the `id` of a POI. */
+export const TAPPABLE_LAYER_IDS: string[] = [...POI_LAYER_IDS];
+
+export interface OverlayOptions extends MapLook {
+  shown: Record<'trail' | 'teahouses' | 'water' | 'passes', boolean>;
+}
+
+function toggled(isShown: boolean, ...layers: LayerSpecification[]): LayerSpecification[] {
+  const visibility = isShown ? 'visible' : 'none';
+  return layers.map(
+    (layer) => ({ ...layer, layout: { ...layer.layout, visibility } }) as LayerSpecification,
+  );
+}
+
+function accuracyLayers({ position }: MapPalette): LayerSpecification[] {
+  const source = OVERLAY_SOURCES.accuracy;
+  return [
+    {
+      id: 'accuracy',
+      type: 'fill',
+      source,
+      paint: { 'fill-color': position, 'fill-opacity': 0.15 },
+    },
+    {
+      id: 'accuracy-edge',
+      type: 'line',
+      source,
+      paint: { 'line-color': position, 'line-opacity': 0.6 },
+    },
+  ];
+}
+
+function selectedLayer(palette: MapPalette): LayerSpecification {
+  return {
+    id: 'selected',
+    type: 'circle',
+    source: OVERLAY_SOURCES.selected,
+    paint: {
+      'circle-radius': 17,
+      'circle-color': palette.highlight,
+      'circle-opacity': 0.7,
+      'circle-stroke-color': palette.text,
+      'circle-stroke-width': 2,
+    },
+  };
+}
+
+function positionLayers({ position, stalePosition }: MapPalette): LayerSpecification[] {
+  const dot = { type: 'circle', source: OVERLAY_SOURCES.position } as const;
+  return [
+    {
+      id: 'position-shadow',
+      ...dot,
+      paint: { 'circle-radius': 15, 'circle-color': 'rgba(0, 0, 0, 0.5)', 'circle-blur': 0.6 },
+    },
+    {
+      id: 'position',
+      ...dot,
+      paint: {
+        'circle-radius': 7.5,
+        'circle-color': ['case', ['==', ['get', 'isStale'], true], stalePosition, position],
+        'circle-stroke-color': '#FFFFFF',
+        'circle-stroke-width': 3,
+      },
+    },
+  ];
+}
+
+/**
+ * The layers above `baseStyle`, in drawing order. Where labels collide, the later layer wins.
+ * `shown` changes nothing but visibility.
+ */
+export function overlayLayers({ shown, ...look }: OverlayOptions): LayerSpecification[] {
+  const palette = mapPalette(look.isDark);
+  const pois = poiLayers(look);
+  return [
+    ...accuracyLayers(palette),
+    ...toggled(shown.trail, ...trailLayers(palette)),
+    ...highlightLayers(OVERLAY_SOURCES.highlight, palette),
+    ...trackLayers(OVERLAY_SOURCES.tracks, palette),
+    selectedLayer(palette),
+    ...lesserNameLayers(look),
+    pois.service,
+    ...toggled(shown.teahouses, pois.teahouse),
+    ...toggled(shown.water, pois['water-point']),
+    pois.village,
+    peakLayer(look),
+    pois.stop,
+    ...toggled(shown.passes, pois.pass),
+    ...positionLayers(palette),
+  ];
+}

@@ -1,0 +1,77 @@
+import type {
+  GeoJSONSourceSpecification,
+  StyleSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
+import type { Extent } from '../geo/coordinates';
+import {
+  contourLayers,
+  coverLayers,
+  lineLabelLayers,
+  reliefLayers,
+  TERRAIN_SOURCE,
+  waterLayers,
+} from './layers/ground';
+import { PACK_SOURCE, type MapLook } from './layers/parts';
+import { wayLayers } from './layers/ways';
+import { mapPalette } from './palette';
+import { TERRAIN_ENCODING, TERRAIN_TILE_PIXELS, TILE_ZOOMS } from './tileSchema';
+
+/** The zooms that the style is drawn for. */
+export const MAP_ZOOMS = { min: TILE_ZOOMS.min + 0.5, max: 17 } as const;
+
+const MARGIN_DEGREES = 5;
+
+export interface BaseStyleOptions extends MapLook {
+  bounds: Extent;
+  /** `pmtiles://` addresses of the pack's two archives. */
+  mapUrl: string;
+  terrainUrl: string;
+  /** With `{fontstack}` and `{range}` in it. */
+  glyphsUrl: string;
+}
+
+/** Tiles reach past the region with nothing true in them, so blank paper covers that. */
+function marginAround([west, south, east, north]: Extent): GeoJSONSourceSpecification {
+  const ring = (by: number): number[][] => [
+    [west - by, south - by],
+    [east + by, south - by],
+    [east + by, north + by],
+    [west - by, north + by],
+    [west - by, south - by],
+  ];
+  const coordinates = [ring(MARGIN_DEGREES), ring(0).reverse()];
+  return {
+    type: 'geojson',
+    data: { type: 'Feature', properties: {}, geometry: { type: 'Polygon', coordinates } },
+  };
+}
+
+/** The sources, and every layer beneath those of `overlayLayers`. */
+export function baseStyle(options: BaseStyleOptions): StyleSpecification {
+  const palette = mapPalette(options.isDark);
+  return {
+    version: 8,
+    glyphs: options.glyphsUrl,
+    sources: {
+      [PACK_SOURCE]: { type: 'vector', url: options.mapUrl },
+      [TERRAIN_SOURCE]: {
+        type: 'raster-dem',
+        url: options.terrainUrl,
+        encoding: TERRAIN_ENCODING,
+        tileSize: TERRAIN_TILE_PIXELS,
+      },
+      margin: marginAround(options.bounds),
+    },
+    layers: [
+      { id: 'paper', type: 'background', paint: { 'background-color': palette.paper } },
+      ...reliefLayers(palette),
+      ...coverLayers(palette),
+      ...contourLayers(palette),
+      ...waterLayers(palette),
+      ...wayLayers(palette),
+      ...lineLabelLayers(palette, options.unit),
+      { id: 'margin', type: 'fill', source: 'margin', paint: { 'fill-color': palette.paper } },
+      { id: 'neatline', type: 'line', source: 'margin', paint: { 'line-color': palette.neatline } },
+    ],
+  };
+}
