@@ -108,6 +108,8 @@ module.exports = [
     files: ['**/*.{js,mjs}'],
     languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly', Buffer: 'readonly' } },
   },
+  // `fc.assert` and the like are fast-check's documented style.
+  { files: TESTS, rules: { 'import/no-named-as-default-member': 'off' } },
   // Playwright's fixtures call a parameter named `use`, which is no React hook.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
 ];

@@ -13,7 +13,7 @@ if (!isCheckoutInstall) {
     bundle: true,
     platform: 'node',
     target: 'node20',
-    external: ['better-sqlite3'],
+    packages: 'external',
     banner: { js: '#!/usr/bin/env node' },
   });
   execFileSync(process.execPath, ['--import', 'tsx', 'scripts/buildWeb.ts'], { stdio: 'inherit' });

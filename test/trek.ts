@@ -7,7 +7,7 @@ import { PROJECT_ROOT } from '../backend/paths';
 /** Arguments for `node` that run the trek command from source. */
 export const TREK_ARGS = ['--import', 'tsx', join(PROJECT_ROOT, 'backend', 'cli.ts')];
 
-export function trek(...args) {
+export function trek(...args: string[]) {
   return spawnSync(process.execPath, [...TREK_ARGS, ...args], {
     cwd: PROJECT_ROOT,
     encoding: 'utf8',
