@@ -1,0 +1,43 @@
+import type { PackContent } from '@core/pack/content';
+import { REGION_DIR } from '../../paths';
+import { readRegion, type RegionDefinition } from '../region';
+import type { MapSources } from '../sources/model';
+import { measureDay, sketchDay, type DayLine } from './dayLine';
+import { openSurvey } from './heights/survey';
+import { readItineraries, type PlannedDay } from './itinerary';
+import { TrailNetwork } from './line/network';
+import { measureRoute } from './routeFacts';
+
+type DrawDay = (day: PlannedDay, where: string) => DayLine;
+
+/** Routes share many days, and each is measured once. */
+async function dayMeasurer(sources: MapSources, region: RegionDefinition): Promise<DrawDay> {
+  const network = new TrailNetwork(sources.osm.lines);
+  const survey = await openSurvey(sources, region.points);
+  const measured = new Map<string, DayLine>();
+  return (day, where) => {
+    const key = JSON.stringify(day.waypoints);
+    const line = measured.get(key) ?? measureDay(day, network, survey, where);
+    measured.set(key, line);
+    return line;
+  };
+}
+
+/** With no sources, builds the sample's routes: straight lines, and no ground check. */
+export async function buildRoutes(
+  sources: MapSources | null,
+  regionDir = REGION_DIR,
+): Promise<Pick<PackContent, 'routes' | 'days'>> {
+  const region = readRegion(regionDir);
+  const itineraries = readItineraries(regionDir, region.bounds);
+  const drawDay: DrawDay = sources ? await dayMeasurer(sources, region) : sketchDay;
+
+  const built = itineraries.map((itinerary) => {
+    const lines = itinerary.days.map((day, index) =>
+      drawDay(day, `${itinerary.id}, day ${index + 1}`),
+    );
+    const { facts, days } = measureRoute(itinerary, lines);
+    return { route: { ...facts, lastCheckedMonth: null, evidence: null }, days };
+  });
+  return { routes: built.map(({ route }) => route), days: built.flatMap(({ days }) => days) };
+}

@@ -1,0 +1,15 @@
+name: Short Annapurna Circuit
+summary: >-
+  The high half of the Circuit, from the jeep stop at Dharapani over Thorong La to Jomsom. A night
+  at Ngawal and a rest at Manang make up for the quick start.
+start: Dharapani
+days:
+  - { to: Chame, via: [Bagarchhap, Danagyu, Timang, Thanchowk, Koto] }
+  - { to: Upper Pisang, via: [Thaleku, Bhratang, Dhikur Pokhari] }
+  - { to: Ngawal, via: [Ghyaru] }
+  - { to: Manang, via: [Mungji, Bhraga] }
+  - rest
+  - { to: Yak Kharka, via: [Gunsang] }
+  - { to: Thorong Phedi, via: [Letdar] }
+  - { to: Muktinath, via: [Thorong High Camp, Thorong La, Chabarbu] }
+  - { to: Jomsom, via: [Jharkot, Khingga, Kagbeni, Ekle Bhatti] }
