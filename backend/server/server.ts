@@ -1,6 +1,7 @@
 import fastifyStatic from '@fastify/static';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { resolve } from 'node:path';
+import { eventRoutes } from './eventRoutes';
 import { packRoutes } from './packRoutes';
 
 export interface ServerOptions {
@@ -16,9 +17,12 @@ export async function createTrekServer(options: ServerOptions): Promise<FastifyI
   const server = Fastify({
     logger: false,
     forceCloseConnections: true,
+    // For a request to arrive. A download may take as long as it needs.
+    requestTimeout: 60_000,
     trustProxy: options.isBehindProxy ? 'loopback, uniquelocal' : false,
   });
   await server.register(packRoutes, { packDir: resolve(options.packDir) });
+  await server.register(eventRoutes, { dataDir: options.dataDir });
   const { webDir } = options;
   if (webDir) {
     await server.register(async (web) => {

@@ -23,6 +23,8 @@ export interface ReporterPorts {
   isConnected(): boolean;
   now(): number;
   random(): number;
+  /** What waits may have changed. */
+  afterTick(): void;
 }
 
 /** Records events and sends them on a clock of its own, which no event starts or moves. */
@@ -89,6 +91,7 @@ export class UsageReporter {
     } finally {
       clearTimeout(timeout);
       this.sending = null;
+      this.ports.afterTick();
     }
   }
 

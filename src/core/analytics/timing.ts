@@ -21,9 +21,10 @@ export function expiryDay(eventDay: string): string {
 }
 
 /** The months that a phone could be sending now, if its clock is within a day of ours. */
-export function openMonths(nowMs: number): string[] {
-  const edges = [nowMs - (KEEP_DAYS + 1) * DAY_MS, nowMs + DAY_MS];
-  return [...new Set(edges.map((edge) => monthOfDay(utcDay(edge))))];
+export function openMonths(nowMs: number): [oldest: string, ...later: string[]] {
+  const oldest = monthOfDay(utcDay(nowMs - (KEEP_DAYS + 1) * DAY_MS));
+  const newest = monthOfDay(utcDay(nowMs + DAY_MS));
+  return oldest === newest ? [oldest] : [oldest, newest];
 }
 
 /** The wait before the next try. `random` is from 0 to 1, and each failure in a row doubles it. */

@@ -1,6 +1,8 @@
 import { AppState, type NativeEventSubscription } from 'react-native';
+import { create } from 'zustand';
 import type { UsageEventName, UsageProps } from '@core/analytics/catalogue';
 import { UsageReporter } from '@core/analytics/reporter';
+import type { WaitingBatch } from '@core/analytics/waiting';
 import { drawToken } from '@data/analytics/drawToken';
 import { createUsageQueue } from '@data/analytics/usageQueue';
 import { appDatabase } from '@data/db/open';
@@ -9,6 +11,10 @@ import { serverUrl } from '@data/network/serverAddress';
 import { useConnection } from '../connection';
 import { usePreferences } from '../settings';
 
+export const useWaitingBatches = create<{ batches: WaitingBatch[] | 'unread' | 'unreadable' }>(
+  () => ({ batches: 'unread' }),
+);
+
 const reporter = new UsageReporter({
   queue: createUsageQueue(appDatabase, drawToken),
   post: (body, signal) => postBatch(serverUrl('events'), body, signal),
@@ -16,6 +22,9 @@ const reporter = new UsageReporter({
   isConnected: () => useConnection.getState().kind !== 'none',
   now: () => Date.now(),
   random: Math.random,
+  afterTick: () => {
+    if (useWaitingBatches.getState().batches !== 'unread') void readWaitingBatches();
+  },
 });
 
 let appStateWatch: NativeEventSubscription | undefined;
@@ -28,8 +37,15 @@ export function track<Name extends UsageEventName>(
   reporter.record(event, props);
 }
 
-export function clearWaitingEvents(): Promise<void> {
-  return reporter.clear();
+export async function readWaitingBatches(): Promise<void> {
+  useWaitingBatches.setState({
+    batches: await reporter.waiting().catch(() => 'unreadable' as const),
+  });
+}
+
+export async function clearWaitingEvents(): Promise<void> {
+  await reporter.clear();
+  useWaitingBatches.setState({ batches: [] });
 }
 
 export function setAnalyticsOn(analyticsOn: boolean): void {
