@@ -6,6 +6,7 @@ import { ActionButton } from '@ui/ActionButton';
 import { Page } from '@ui/Page';
 import { ArticleBody } from './ArticleBody';
 import { ContactList } from './ContactList';
+import { RescuePosition } from './RescuePosition';
 
 const RESCUE = { id: 'rescue', label: 'Rescue steps' };
 
@@ -32,6 +33,7 @@ export function SafetyCardScreen(): ReactElement {
   const next = NEXT_CARD[article.id];
   return (
     <Page title={article.title} kind="safety">
+      {article.id === 'rescue' && <RescuePosition />}
       <ArticleBody markdown={article.bodyMarkdown} />
       <ActionButton mode="contained" onPress={() => router.push(`/help/${next.id}`)}>
         {next.label}
