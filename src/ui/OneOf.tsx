@@ -7,7 +7,7 @@ import { CORNER, GAP, TOUCH_TARGET, useTrekTheme } from './theme';
 interface OneOfProps<Value> {
   label: string;
   options: readonly { value: Value; label: string; icon?: GlyphName }[];
-  value: Value | null;
+  value: Value;
   onChange: (value: Value) => void;
 }
 

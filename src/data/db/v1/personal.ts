@@ -15,4 +15,5 @@ CREATE TABLE expenses (
   note TEXT,
   createdAt TEXT NOT NULL
 );
+CREATE INDEX expenses_by_date ON expenses (date);
 `;
