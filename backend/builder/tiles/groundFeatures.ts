@@ -1,7 +1,6 @@
 // The ground as OpenStreetMap and the elevation files describe it.
 import { extentOf, type LonLat } from '@core/geo/coordinates';
 import { METRES_PER_DEGREE } from '@core/geo/distance';
-import { drawableName } from '@core/map/lettering';
 import {
   CONTOUR_STEPS,
   TILE_ZOOMS,
@@ -11,7 +10,7 @@ import {
 } from '@core/map/tileSchema';
 import type { OsmArea, OsmData, OsmLine, Tags } from '../sources/model';
 import type { Contour } from './contours';
-import { heightLabels, type MapFeature, type MapFeatures } from './features';
+import { heightLabels, labelOf, zoomToSpan, type MapFeature, type MapFeatures } from './features';
 
 function lookup<Kind extends string>(groups: Record<Kind, string>): Map<string | undefined, Kind> {
   const entries = Object.entries(groups) as [Kind, string][];
@@ -49,7 +48,6 @@ const WAY_ZOOMS: Record<WayKind, number> = {
 };
 const CONTOUR_ZOOMS: Record<ContourStep, number> = { 1000: 10, 200: 11, 100: 12, 50: 12, 25: 12 };
 const SMALLEST_COVER_PIXELS = 5;
-const METRES_PER_PIXEL_AT_ZOOM_0 = 69_000;
 
 const isSet = (value: string | undefined): true | undefined =>
   value !== undefined && value !== 'no' ? true : undefined;
@@ -57,11 +55,10 @@ const isSet = (value: string | undefined): true | undefined =>
 export const coverKindOf = (tags: Tags): CoverKind | undefined =>
   COVERS.get(tags.natural) ?? COVERS.get(tags.landuse);
 
-/** The zoom at which an outline grows to `pixels` across. */
-export function zoomToSpan(outline: LonLat[], pixels: number): number {
+/** Roughly how many metres an outline is across. */
+export function sizeOf(outline: LonLat[]): number {
   const [west, south, east, north] = extentOf(outline);
-  const metres = Math.sqrt((east - west) * (north - south)) * METRES_PER_DEGREE;
-  return Math.log2((pixels * METRES_PER_PIXEL_AT_ZOOM_0) / metres);
+  return Math.sqrt((east - west) * (north - south)) * METRES_PER_DEGREE;
 }
 
 function coverOf({ tags, polygons }: OsmArea): MapFeature<'cover'>[] {
@@ -69,7 +66,7 @@ function coverOf({ tags, polygons }: OsmArea): MapFeature<'cover'>[] {
   if (!kind) return [];
   const firstZoom = kind === 'glacier' || kind === 'water' ? 0 : kind === 'forest' ? 9 : 11;
   return polygons.map((coordinates) => ({
-    minZoom: Math.max(firstZoom, zoomToSpan(coordinates[0] ?? [], SMALLEST_COVER_PIXELS)),
+    minZoom: Math.max(firstZoom, zoomToSpan(sizeOf(coordinates[0]!), SMALLEST_COVER_PIXELS)),
     geometry: { type: 'Polygon', coordinates },
     properties: { kind },
   }));
@@ -88,7 +85,7 @@ function wayOf({ tags, line }: OsmLine): MapFeature<'way'> | [] {
 function waterwayOf({ tags, line }: OsmLine): MapFeature<'waterway'> | [] {
   const kind = tags.waterway;
   if (kind !== 'river' && kind !== 'stream') return [];
-  const name = drawableName(tags['name:en'] ?? tags.name);
+  const name = labelOf(tags);
   return {
     minZoom: kind === 'river' ? TILE_ZOOMS.min : name ? 10 : 11,
     geometry: { type: 'LineString', coordinates: line },
