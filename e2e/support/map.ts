@@ -39,10 +39,14 @@ export async function mapIdle(page: Page) {
 
 export async function lookAt(page: Page, lon: number, lat: number, zoom: number) {
   await page.waitForFunction(() => window.trekMap, null, { timeout: 90_000 });
-  await page.evaluate((camera) => void window.trekMap!.jumpTo(camera), {
-    center: [lon, lat] as [number, number],
-    zoom,
-  });
+  // With an event it counts as the user's own move, after which the app leaves the camera alone.
+  await page.evaluate(
+    (camera) => void window.trekMap!.jumpTo(camera, { originalEvent: new Event('touchmove') }),
+    {
+      center: [lon, lat] as [number, number],
+      zoom,
+    },
+  );
   await mapIdle(page);
 }
 

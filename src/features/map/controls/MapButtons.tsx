@@ -1,0 +1,91 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { Glyph, type GlyphName } from '@ui/Glyph';
+import { TOUCH_TARGET, useTrekTheme } from '@ui/theme';
+import { useMovingCamera } from '../useCameraDriver';
+import { FLOATING } from './floating';
+
+interface RoundButtonProps {
+  icon: GlyphName;
+  label: string;
+  onPress: () => void;
+  isActive?: boolean;
+  turnDegrees?: number;
+}
+
+function RoundButton(props: RoundButtonProps): ReactElement {
+  const { icon, label, onPress, isActive, turnDegrees = 0 } = props;
+  const { colors } = useTrekTheme();
+  const backgroundColor = isActive ? colors.primary : colors.surface;
+  return (
+    <View style={[styles.round, FLOATING, { backgroundColor }]}>
+      <TouchableRipple
+        role="button"
+        aria-label={label}
+        borderless
+        onPress={() => onPress()}
+        style={styles.round}
+      >
+        <View style={{ transform: [{ rotate: `${turnDegrees}deg` }] }}>
+          <Glyph name={icon} size={24} color={isActive ? colors.onPrimary : colors.primary} />
+        </View>
+      </TouchableRipple>
+    </View>
+  );
+}
+
+function NorthButton({ onPress }: { onPress: () => void }): ReactNode {
+  const bearing = useMovingCamera(({ camera }) => Math.round(camera?.bearing ?? 0) % 360);
+  if (bearing === 0) return null;
+  return (
+    <RoundButton icon="navigation" label="Turn north up" turnDegrees={-bearing} onPress={onPress} />
+  );
+}
+
+interface MapButtonsProps {
+  locateIcon: GlyphName;
+  isOnUser: boolean;
+  isChoosingLayers: boolean;
+  onLocate: () => void;
+  onLayers: () => void;
+  onNorth: () => void;
+}
+
+export function MapButtons(props: MapButtonsProps): ReactElement {
+  return (
+    <View style={styles.column}>
+      <RoundButton
+        icon={props.locateIcon}
+        label={props.isOnUser ? 'Stop following my position' : 'Locate me'}
+        isActive={props.isOnUser}
+        onPress={props.onLocate}
+      />
+      <RoundButton
+        icon="layers-outline"
+        label="Layers"
+        isActive={props.isChoosingLayers}
+        onPress={props.onLayers}
+      />
+      <RoundButton
+        icon="map-marker-path"
+        label="GPX tracks"
+        onPress={() => router.push('/tracks')}
+      />
+      <RoundButton icon="cog-outline" label="Settings" onPress={() => router.push('/settings')} />
+      <NorthButton onPress={props.onNorth} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { gap: 8, pointerEvents: 'box-none' },
+  round: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    borderRadius: TOUCH_TARGET / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { confined, framing, type MapWindow } from '@core/mapView/camera';
+import { useMapView } from '@state/mapView';
+import type { InstalledPack } from '@state/pack/installed';
+import { useHeightUnit } from '@state/settings';
+import { useTrekTheme } from '@ui/theme';
+import type { CanvasPhase, CanvasSetup } from './canvas/canvasProps';
+
+interface CanvasLife {
+  /** Changes when a new canvas must take the old one's place. */
+  key: string;
+  setup: CanvasSetup;
+  phase: CanvasPhase;
+}
+
+/** A new pack, theme or unit needs a new style, and so a new canvas, which opens where the old was. */
+export function useCanvasSetup(
+  { archives, region: { bounds } }: InstalledPack,
+  window: MapWindow,
+): CanvasLife & { onPhase: (phase: CanvasPhase) => void; retry: () => void } {
+  const isDark = useTrekTheme().dark;
+  const unit = useHeightUnit();
+  const [attempt, setAttempt] = useState(0);
+  const key = [archives.map, isDark, unit, attempt].join();
+
+  function begin(): CanvasLife {
+    const camera = confined(useMapView.getState().camera ?? framing(bounds, window), bounds);
+    return { key, setup: { archives, region: bounds, isDark, unit, camera }, phase: 'loading' };
+  }
+
+  const [life, setLife] = useState(begin);
+  if (life.key !== key) setLife(begin());
+  return {
+    ...life,
+    onPhase: (phase) => setLife((now) => (now.key === life.key ? { ...now, phase } : now)),
+    retry: () => setAttempt(attempt + 1),
+  };
+}

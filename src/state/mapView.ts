@@ -1,0 +1,20 @@
+import type { MapCamera } from '@core/mapView/camera';
+import { createRemembered } from './remembered';
+
+export const useMapLayers = createRemembered('map-layers', {
+  trail: true,
+  teahouses: true,
+  water: true,
+  passes: true,
+});
+
+interface MapView {
+  /** Null until the map has first been shown. */
+  camera: MapCamera | null;
+  isKeepingCentred: boolean;
+}
+
+export const useMapView = createRemembered<MapView>('map-view', {
+  camera: null,
+  isKeepingCentred: false,
+});
