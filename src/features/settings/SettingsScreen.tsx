@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Page } from '@ui/Page';
+import { AnalyticsSection } from './AnalyticsSection';
 import { CreditsSection } from './CreditsSection';
 import { EraseSection } from './EraseSection';
 import { ExportSection } from './ExportSection';
@@ -9,6 +10,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Page title="Settings" kind="stack">
       <UnitsSection />
+      <AnalyticsSection />
       <ExportSection />
       <EraseSection />
       <CreditsSection />
