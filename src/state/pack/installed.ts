@@ -4,6 +4,7 @@ import type { PackRegion } from '@core/pack/region';
 
 export interface InstalledPack {
   version: number;
+  /** On the phone: its files and its rows. */
   sizeBytes: number;
   region: PackRegion;
   /** Unique to the pack: a file:// URI on the phone, a name for `openArchive` in a browser. */
@@ -23,6 +24,4 @@ export const useInstalledPack = create<InstalledState>(() => ({
   content: null,
 }));
 
-export async function restorePack(): Promise<void> {
-  useInstalledPack.setState({ status: 'none' });
-}
+export { restorePack } from './download';

@@ -1,0 +1,4 @@
+import { createFetchHost } from './packFetch';
+import { serverUrl } from './serverAddress';
+
+export const packHost = createFetchHost(serverUrl);
