@@ -36,16 +36,15 @@ export function wholeStyle(
   };
 }
 
-export interface LayerSwitch {
+interface LayerSwitch {
   id: string;
   type: LayerSpecification['type'];
   visibility: 'visible' | 'none';
 }
 
+/** The layers that a toggle governs. */
 export function layerSwitches({ isDark, unit }: MapLook, shown: ShownLayers): LayerSwitch[] {
-  return overlayLayers({ isDark, unit, shown }).map(({ id, type, layout }) => ({
-    id,
-    type,
-    visibility: layout?.visibility === 'none' ? 'none' : 'visible',
-  }));
+  return overlayLayers({ isDark, unit, shown }).flatMap(({ id, type, layout }) =>
+    typeof layout?.visibility === 'string' ? { id, type, visibility: layout.visibility } : [],
+  );
 }

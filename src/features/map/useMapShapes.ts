@@ -3,6 +3,7 @@ import type { PositionState } from '@core/location/positionWatcher';
 import { accuracyShape, lineShape, pointShape } from '@core/mapView/shapes';
 import type { SubjectView } from '@core/mapView/subject';
 import type { Poi } from '@core/pack/poi';
+import { useFollowing } from '@state/follow/follow';
 import { useInstalledPack } from '@state/pack/installed';
 import { useTrackLines } from '@state/tracks/tracks';
 import type { CanvasProps } from './canvas/canvasProps';
@@ -13,7 +14,7 @@ export function useMapShapes(
   subject: SubjectView | null,
   poi: Poi | undefined,
 ): CanvasProps['shapes'] {
-  const routeId = null;
+  const routeId = useFollowing((following) => following.routeId);
   const followed = useInstalledPack(
     ({ content }) => content?.routes.find(({ id }) => id === routeId)?.geometry,
   );

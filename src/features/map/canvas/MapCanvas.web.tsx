@@ -72,9 +72,7 @@ export function MapCanvas({ ref, shown, shapes, ...props }: CanvasProps): ReactE
 
   useEffect(() => {
     for (const { id, visibility } of layerSwitches(setup, shown)) {
-      if (map && (map.getLayoutProperty(id, 'visibility') ?? 'visible') !== visibility) {
-        map.setLayoutProperty(id, 'visibility', visibility);
-      }
+      map?.setLayoutProperty(id, 'visibility', visibility);
     }
   }, [map, setup, shown]);
 

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { Glyph, type GlyphName } from '@ui/Glyph';
 import { TOUCH_TARGET, useTrekTheme } from '@ui/theme';
 import { useMovingCamera } from '../useCameraDriver';
-import { FLOATING } from './floating';
+import { FLOATING, SHADOW_ROOM } from './floating';
 
 interface RoundButtonProps {
   icon: GlyphName;
@@ -53,9 +53,15 @@ interface MapButtonsProps {
   onNorth: () => void;
 }
 
+/** The column at top right. It scrolls when a tall card leaves too little room. */
 export function MapButtons(props: MapButtonsProps): ReactElement {
   return (
-    <View style={styles.column}>
+    <ScrollView
+      style={styles.column}
+      contentContainerStyle={styles.buttons}
+      alwaysBounceVertical={false}
+      showsVerticalScrollIndicator={false}
+    >
       <RoundButton
         icon={props.locateIcon}
         label={props.isOnUser ? 'Stop following my position' : 'Locate me'}
@@ -75,12 +81,13 @@ export function MapButtons(props: MapButtonsProps): ReactElement {
       />
       <RoundButton icon="cog-outline" label="Settings" onPress={() => router.push('/settings')} />
       <NorthButton onPress={props.onNorth} />
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { gap: 8, pointerEvents: 'box-none' },
+  column: { flexGrow: 0, flexShrink: 0, maxHeight: '100%', margin: -SHADOW_ROOM },
+  buttons: { gap: 8, padding: SHADOW_ROOM },
   round: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,

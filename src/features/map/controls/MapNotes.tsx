@@ -8,10 +8,9 @@ import { useMapSubject } from '@state/mapSubject';
 import { useHeightUnit } from '@state/settings';
 import { GlyphButton } from '@ui/GlyphButton';
 import type { LinkedSubject } from '../useSubjectView';
+import { SHADOW_ROOM } from './floating';
 import { MapNote } from './MapNote';
 import { PositionNote } from './PositionNote';
-
-const SHADOW_ROOM = 5;
 
 interface MapNotesProps {
   region: PackRegion;
