@@ -10,6 +10,7 @@ import { PROJECT_ROOT } from '../backend/paths';
 const WHITE = '#FFFFFF';
 const WATER = '#0B6FB0';
 const DISC = 'circle cx="12" cy="12" r="11"';
+const DIAMOND = 'path d="M12 1 23 12 12 23 1 12Z" stroke-linejoin="round"';
 const SQUARE = 'rect x="1.5" y="1.5" width="21" height="21" rx="5"';
 
 /** `body` is drawn on a 24-unit square. */
@@ -21,7 +22,7 @@ const centred = (scale: number, body: string): string =>
 
 const shape = (path: string, color: string): string => `<path d="${path}" fill="${color}"/>`;
 const strokes = (path: string): string =>
-  `<path d="${path}" fill="none" stroke="${WHITE}" stroke-width="3.2" stroke-linecap="round"/>`;
+  `<path d="${path}" fill="none" stroke="${WHITE}" stroke-width="2.8" stroke-linejoin="round" stroke-linecap="round"/>`;
 
 const badge = (outline: string, fill: string, sign: string, rim = WHITE): string =>
   svg(24, `<${outline} fill="${fill}" stroke="${rim}" stroke-width="1.6"/>${centred(0.64, sign)}`);
@@ -56,7 +57,7 @@ const ICONS: Record<MapIconName, string> = {
   tap: badge(DISC, WATER, shape(mdi.mdiWaterPump, WHITE)),
   spring: badge(DISC, WATER, shape(mdi.mdiWater, WHITE)),
   stream: badge(DISC, WHITE, shape(mdi.mdiWaves, WATER), WATER),
-  pass: badge(DISC, '#6A35A0', strokes('M4 3Q13 12 4 21M20 3Q11 12 20 21')),
+  pass: badge(DIAMOND, '#6A35A0', strokes('M5.5 7 9 9.5V14.5L5.5 17M18.5 7 15 9.5V14.5L18.5 17')),
   teahouse: badge(SQUARE, '#7A4419', shape(mdi.mdiBed, WHITE)),
   checkpoint: badge(SQUARE, '#3D4A57', shape(mdi.mdiShieldCheck, WHITE)),
   health: badge(SQUARE, '#1E7A46', shape(mdi.mdiHospital, WHITE)),

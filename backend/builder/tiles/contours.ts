@@ -1,10 +1,10 @@
-import type { LonLat } from '@core/geo/coordinates';
 import { CONTOUR_STEPS, type ContourStep } from '@core/map/tileSchema';
-import { latOfRow, lonOfColumn, type SurveyedGrid } from './heightGrid';
+import { xOfColumn, yOfRow, type SurveyedGrid } from './heightGrid';
+import { reversed, type Path } from './shapes';
 
 export interface Contour {
   metres: number;
-  line: LonLat[];
+  path: Path;
 }
 
 /** A file's heights err by roughly a quarter of its cell, so closer lines would be fiction. */
@@ -39,8 +39,9 @@ const FINEST_STEP = Math.min(...CONTOUR_STEPS);
 export function traceContours(grid: SurveyedGrid): Contour[] {
   const { width, metres } = grid;
   const steps = stepsOf(grid);
-  const lons = Float64Array.from({ length: width }, (_, x) => lonOfColumn(grid, x));
-  const lats = Float64Array.from({ length: grid.height }, (_, y) => latOfRow(grid, y));
+  const left = xOfColumn(grid, 0);
+  const top = yOfRow(grid, 0);
+  const pixel = xOfColumn(grid, 1) - left;
   // Side n of a square runs clockwise from corner n. Each point owns the edges right of and below it.
   const cornerOf = [0, 1, width + 1, width];
   const edgeOf = [0, 3, 2 * width, 1];
@@ -49,16 +50,17 @@ export function traceContours(grid: SurveyedGrid): Contour[] {
   const traced = new Uint32Array(2 * metres.length);
   const bitOf = (level: number): number => 1 << ((level / FINEST_STEP) & 31);
 
-  function crossing(edge: number, level: number): LonLat {
+  function cross(path: Path, edge: number, level: number): void {
     const from = edge >> 1;
     const isDownward = edge & 1;
     const share =
       (level - metres[from]!) / (metres[from + (isDownward ? width : 1)]! - metres[from]!);
     const x = from % width;
     const y = (from - x) / width;
-    return isDownward
-      ? [lons[x]!, lats[y]! + share * (lats[y + 1]! - lats[y]!)]
-      : [lons[x]! + share * (lons[x + 1]! - lons[x]!), lats[y]!];
+    path.push(
+      left + (isDownward ? x : x + share) * pixel,
+      top + (isDownward ? y + share : y) * pixel,
+    );
   }
 
   function exitOf(square: number, entry: number, level: number): number {
@@ -74,13 +76,13 @@ export function traceContours(grid: SurveyedGrid): Contour[] {
     return (entry + (isNearJoined ? 3 : 1)) & 3;
   }
 
-  /** Extends `line` through `square`, entered by `side`. True if it came round to its start. */
-  function follow(line: LonLat[], square: number, side: number, level: number): boolean {
+  /** Extends `path` through `square`, entered by `side`. True if it came round to its start. */
+  function follow(path: Path, square: number, side: number, level: number): boolean {
     const bit = bitOf(level);
     while (steps[square] && level % steps[square]! === 0) {
       const exit = exitOf(square, side, level);
       const edge = 2 * square + edgeOf[exit]!;
-      line.push(crossing(edge, level));
+      cross(path, edge, level);
       if (traced[edge]! & bit) return true;
       traced[edge]! |= bit;
       square += beyond[exit]!;
@@ -98,11 +100,13 @@ export function traceContours(grid: SurveyedGrid): Contour[] {
     for (let level = (Math.floor(low / step) + 1) * step; level <= high; level += step) {
       if (traced[edge]! & bitOf(level)) continue;
       traced[edge]! |= bitOf(level);
-      const line = [crossing(edge, level)];
-      if (!follow(line, square, side, level)) {
-        follow(line.reverse(), square + beyond[side]!, opposite, level);
+      let path: Path = [];
+      cross(path, edge, level);
+      if (!follow(path, square, side, level)) {
+        path = reversed(path);
+        follow(path, square + beyond[side]!, opposite, level);
       }
-      contours.push({ metres: level, line });
+      contours.push({ metres: level, path });
     }
   }
 

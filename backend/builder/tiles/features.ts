@@ -1,9 +1,9 @@
-import type { Geometry } from 'geojson';
-import { heightText } from '@core/format/figures';
+import { FEET_PER_METRE, heightText, type HeightUnit } from '@core/format/figures';
 import { drawableName } from '@core/map/lettering';
 import type { HeightLabels, TileLayerName, TileLayers } from '@core/map/tileSchema';
 import { namesOf } from '../pois/names';
 import type { Tags } from '../sources/model';
+import type { Shape } from './shapes';
 
 /** At the Himalaya's latitude; elsewhere it is near enough for choosing zooms. */
 const METRES_PER_PIXEL_AT_ZOOM_0 = 69_000;
@@ -11,14 +11,18 @@ const METRES_PER_PIXEL_AT_ZOOM_0 = 69_000;
 export interface MapFeature<Layer extends TileLayerName = TileLayerName> {
   /** The first zoom whose tiles hold it. The deepest tiles hold everything. */
   minZoom: number;
-  geometry: Geometry;
+  shape: Shape;
   properties: TileLayers[Layer];
 }
 
 export type MapFeatures = { [Layer in TileLayerName]?: MapFeature<Layer>[] };
 
-export function heightLabels(metres: number): HeightLabels {
-  return { m: heightText(metres, 'm'), ft: heightText(metres, 'ft') };
+/** A height read from the terrain is rounded and marked, so that it is not taken for a surveyed one. */
+export function heightLabels(metres: number, isEstimated = false): HeightLabels {
+  if (!isEstimated) return { m: heightText(metres, 'm'), ft: heightText(metres, 'ft') };
+  const about = (unit: HeightUnit, stepM: number): string =>
+    `~${heightText(Math.round(metres / stepM) * stepM, unit)}`;
+  return { m: about('m', 10), ft: about('ft', 50 / FEET_PER_METRE) };
 }
 
 export const labelOf = (tags: Tags): string | undefined => drawableName(namesOf(tags).name);

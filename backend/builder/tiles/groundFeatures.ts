@@ -11,6 +11,7 @@ import {
 import type { OsmArea, OsmData, OsmLine, Tags } from '../sources/model';
 import type { Contour } from './contours';
 import { heightLabels, labelOf, zoomToSpan, type MapFeature, type MapFeatures } from './features';
+import { areaShape, lineShape } from './shapes';
 
 function lookup<Kind extends string>(groups: Record<Kind, string>): Map<string | undefined, Kind> {
   const entries = Object.entries(groups) as [Kind, string][];
@@ -55,6 +56,9 @@ const isSet = (value: string | undefined): true | undefined =>
 export const coverKindOf = (tags: Tags): CoverKind | undefined =>
   COVERS.get(tags.natural) ?? COVERS.get(tags.landuse);
 
+export const wayKindOf = (tags: Tags): WayKind | undefined =>
+  WAYS.get(tags.highway ?? tags.aeroway);
+
 /** Roughly how many metres an outline is across. */
 export function sizeOf(outline: LonLat[]): number {
   const [west, south, east, north] = extentOf(outline);
@@ -65,19 +69,19 @@ function coverOf({ tags, polygons }: OsmArea): MapFeature<'cover'>[] {
   const kind = coverKindOf(tags);
   if (!kind) return [];
   const firstZoom = kind === 'glacier' || kind === 'water' ? 0 : kind === 'forest' ? 9 : 11;
-  return polygons.map((coordinates) => ({
-    minZoom: Math.max(firstZoom, zoomToSpan(sizeOf(coordinates[0]!), SMALLEST_COVER_PIXELS)),
-    geometry: { type: 'Polygon', coordinates },
+  return polygons.map((rings) => ({
+    minZoom: Math.max(firstZoom, zoomToSpan(sizeOf(rings[0]!), SMALLEST_COVER_PIXELS)),
+    shape: areaShape(rings),
     properties: { kind },
   }));
 }
 
 function wayOf({ tags, line }: OsmLine): MapFeature<'way'> | [] {
-  const kind = WAYS.get(tags.highway ?? tags.aeroway);
+  const kind = wayKindOf(tags);
   if (!kind) return [];
   return {
     minZoom: WAY_ZOOMS[kind],
-    geometry: { type: 'LineString', coordinates: line },
+    shape: lineShape(line),
     properties: { kind, isBridge: isSet(tags.bridge) },
   };
 }
@@ -88,25 +92,25 @@ function waterwayOf({ tags, line }: OsmLine): MapFeature<'waterway'> | [] {
   const name = labelOf(tags);
   return {
     minZoom: kind === 'river' ? TILE_ZOOMS.min : name ? 10 : 11,
-    geometry: { type: 'LineString', coordinates: line },
+    shape: lineShape(line),
     properties: { kind, name, isSeasonal: isSet(tags.intermittent) },
   };
 }
 
-function buildingOf({ tags, polygons }: OsmArea): MapFeature<'building'> | [] {
+function buildingOf({ tags, polygons }: OsmArea): MapFeature<'building'>[] {
   if (!isSet(tags.building)) return [];
-  return {
+  return polygons.map((rings) => ({
     minZoom: TILE_ZOOMS.max,
-    geometry: { type: 'MultiPolygon', coordinates: polygons },
+    shape: areaShape(rings),
     properties: {},
-  };
+  }));
 }
 
-function contourOf({ metres, line }: Contour): MapFeature<'contour'> {
+function contourOf({ metres, path }: Contour): MapFeature<'contour'> {
   const step = CONTOUR_STEPS.find((candidate) => metres % candidate === 0)!;
   return {
     minZoom: CONTOUR_ZOOMS[step],
-    geometry: { type: 'LineString', coordinates: line },
+    shape: { kind: 'line', paths: [path] },
     properties: step >= 200 ? { step, ...heightLabels(metres) } : { step },
   };
 }

@@ -26,10 +26,10 @@ export interface SurveyedGrid extends HeightGrid {
 
 const worldPixels = (zoom: number): number => TERRAIN_TILE_PIXELS * 2 ** zoom;
 
-export const lonOfColumn = (grid: HeightGrid, column: number): number =>
-  lonOfX((grid.left + column + 0.5) / worldPixels(grid.zoom));
-export const latOfRow = (grid: HeightGrid, row: number): number =>
-  latOfY((grid.top + row + 0.5) / worldPixels(grid.zoom));
+export const xOfColumn = (grid: HeightGrid, column: number): number =>
+  (grid.left + column + 0.5) / worldPixels(grid.zoom);
+export const yOfRow = (grid: HeightGrid, row: number): number =>
+  (grid.top + row + 0.5) / worldPixels(grid.zoom);
 
 const pixelMetres = (zoom: number, lat: number): number =>
   (360 * METRES_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE)) / worldPixels(zoom);
@@ -66,10 +66,10 @@ export function sampleRelief(relief: Relief, bounds: Extent): SurveyedGrid {
   const grid = { zoom, left, top, width, height, metres, cellMetres };
 
   const lons = Float64Array.from({ length: width }, (_, x) =>
-    clamp(lonOfColumn(grid, x), west, east),
+    clamp(lonOfX(xOfColumn(grid, x)), west, east),
   );
   for (let y = 0, i = 0; y < height; y++) {
-    const lat = clamp(latOfRow(grid, y), south, north);
+    const lat = clamp(latOfY(yOfRow(grid, y)), south, north);
     for (let x = 0; x < width; x++, i++) {
       metres[i] = relief.heightAt(lons[x]!, lat);
       cellMetres[i] = relief.cellMetresAt(lons[x]!, lat);

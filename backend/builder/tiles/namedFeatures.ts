@@ -1,5 +1,5 @@
 // Peaks, lakes, lesser places and landmarks: whatever is lettered on the map but is no POI.
-import type { Point } from 'geojson';
+
 import { extentOf, liesWithin, type LonLat } from '@core/geo/coordinates';
 import { metresBetween } from '@core/geo/distance';
 import { drawableName } from '@core/map/lettering';
@@ -11,6 +11,7 @@ import type { PublishedPoint } from '../region';
 import type { OsmData, OsmPoint, Tags } from '../sources/model';
 import { heightLabels, labelOf, zoomToSpan, type MapFeature, type MapFeatures } from './features';
 import { coverKindOf, sizeOf } from './groundFeatures';
+import { pointShape } from './shapes';
 const taggedHeight = (ele = '') => Number(ele) || undefined;
 const centreOf = (r: LonLat[]): LonLat => {
   const e = extentOf(r);
@@ -31,8 +32,6 @@ interface Peak {
   heightM?: number;
 }
 
-const pointAt = (coordinates: LonLat): Point => ({ type: 'Point', coordinates });
-
 function peaksOf(points: OsmPoint[], summits: PublishedPoint[]): Peak[] {
   const nearSummit = indexByPlace(summits, ({ at }) => at);
   const mapped = points
@@ -47,12 +46,12 @@ function peakFeatures(peaks: Peak[]): MapFeature<'peak'>[] {
     const higher = named.filter((other) => (other.heightM ?? 0) > heightM);
     const roomM = Math.min(...higher.map((other) => metresBetween(...at, ...other.at)));
     // Lone hills would otherwise show as early as the Himalaya.
-    const byHeight = heightM > 7000 ? 0 : heightM > 6000 ? 8 : 9;
+    const byHeight = heightM > 7000 ? 0 : heightM > 6000 ? 8 : heightM > 3000 ? 9.5 : 11;
     return {
       minZoom: name
         ? Math.max(byHeight, zoomToSpan(roomM, PEAK_ROOM_PIXELS) - 0.5)
         : TILE_ZOOMS.max,
-      geometry: pointAt(at),
+      shape: pointShape(at),
       properties: {
         name: drawableName(name),
         rank: (name ? 10_000 : 20_000) - Math.round(heightM),
@@ -67,7 +66,7 @@ function placeOf({ tags, at }: OsmPoint): MapFeature<'place'> | [] {
   if (!name) return [];
   return {
     minZoom: TILE_ZOOMS.max,
-    geometry: pointAt(at),
+    shape: pointShape(at),
     properties: { kind: 'locality', name, rank: 0 },
   };
 }
@@ -82,7 +81,7 @@ function lakeNames({ areas }: OsmData): MapFeature<'place'>[] {
     const minZoom = zoomToSpan(sizeOf(outline), LAKE_NAME_PIXELS);
     return {
       minZoom,
-      geometry: pointAt(centreOf(outline)),
+      shape: pointShape(centreOf(outline)),
       properties: { kind: isLake ? 'lake' : 'glacier', name, rank: Math.round(minZoom) },
     };
   });
@@ -101,7 +100,7 @@ function landmarkOf({ tags, at }: OsmPoint): MapFeature<'landmark'> | [] {
   if (!kind) return [];
   return {
     minZoom: kind === 'airport' ? 10 : TILE_ZOOMS.max,
-    geometry: pointAt(at),
+    shape: pointShape(at),
     properties: { kind, name: labelOf(tags) },
   };
 }

@@ -1,5 +1,5 @@
 import { promisify } from 'node:util';
-import { constants, crc32, deflate } from 'node:zlib';
+import { crc32, deflate } from 'node:zlib';
 import { Compression, TileType } from 'pmtiles';
 import type { Extent } from '@core/geo/coordinates';
 import { TERRAIN_ENCODING, TERRAIN_TILE_PIXELS as SIZE, TILE_ZOOMS } from '@core/map/tileSchema';
@@ -21,6 +21,12 @@ const NO_TERRAIN: HeightGrid = {
   metres: new Float32Array(1),
 };
 
+/**
+ * Metres to which heights are rounded. These tiles only shade and tint the map, and a step of a
+ * sixteenth of a pixel's width does not show there, while it saves a third of their size.
+ */
+const heightStepAt = (zoom: number): number => Math.min(16, 2 ** (12 - zoom));
+
 function paeth(left: number, above: number, corner: number): number {
   const toLeft = Math.abs(above - corner);
   const toAbove = Math.abs(left - corner);
@@ -36,12 +42,13 @@ function filteredRows(grid: HeightGrid, tile: TileAddress): Uint8Array {
   const columns = Int32Array.from({ length: SIZE }, (_, x) =>
     Math.max(0, Math.min(width - 1, tile.x * SIZE + x - grid.left)),
   );
+  const step = heightStepAt(grid.zoom);
   const previousRow = new Uint16Array(SIZE);
   for (let y = 0, at = 0; y < SIZE; y++) {
     const rowStart = width * Math.max(0, Math.min(height - 1, tile.y * SIZE + y - grid.top));
     rows[at++] = PAETH_FILTER;
     for (let x = 0, left = 0, corner = 0; x < SIZE; x++, at += 3) {
-      const value = TERRARIUM_ZERO + Math.round(metres[rowStart + columns[x]!]!);
+      const value = TERRARIUM_ZERO + Math.round(metres[rowStart + columns[x]!]! / step) * step;
       const above = previousRow[x]!;
       rows[at] = (value >> 8) - paeth(left >> 8, above >> 8, corner >> 8);
       rows[at + 1] = value - paeth(left & 255, above & 255, corner & 255);
@@ -65,7 +72,6 @@ async function encodePng(rows: Uint8Array): Promise<Uint8Array> {
   header.writeUInt32BE(SIZE, 0);
   header.writeUInt32BE(SIZE, 4);
   const pixels = await promisify(deflate)(rows, {
-    strategy: constants.Z_FILTERED,
     chunkSize: rows.length,
   });
   return Buffer.concat([

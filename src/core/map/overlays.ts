@@ -1,5 +1,5 @@
 import type { LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
-import { highlightLayers, trackLayers, trailLayers } from './layers/lines';
+import { highlightLayers, roadMarkLayer, trackLayers, trailLayers } from './layers/lines';
 import { lesserNameLayers, peakLayer } from './layers/names';
 import type { MapLook } from './layers/parts';
 import { POI_LAYER_IDS, poiLayers } from './layers/pois';
@@ -98,6 +98,7 @@ export function overlayLayers({ shown, ...look }: OverlayOptions): LayerSpecific
     ...accuracyLayers(palette),
     ...toggled(shown.trail, ...trailLayers(palette)),
     ...highlightLayers(OVERLAY_SOURCES.highlight, palette),
+    ...toggled(shown.trail, roadMarkLayer(palette)),
     ...trackLayers(OVERLAY_SOURCES.tracks, palette),
     selectedLayer(palette),
     ...lesserNameLayers(look),
@@ -106,6 +107,7 @@ export function overlayLayers({ shown, ...look }: OverlayOptions): LayerSpecific
     ...toggled(shown.water, pois['water-point']),
     pois.village,
     peakLayer(look),
+    ...toggled(shown.passes, pois['side-pass']),
     pois.stop,
     ...toggled(shown.passes, pois.pass),
     ...positionLayers(palette),

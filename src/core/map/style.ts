@@ -7,8 +7,9 @@ import {
   contourLayers,
   coverLayers,
   lineLabelLayers,
-  reliefLayers,
+  shadingLayer,
   TERRAIN_SOURCE,
+  tintLayer,
   waterLayers,
 } from './layers/ground';
 import { PACK_SOURCE, type MapLook } from './layers/parts';
@@ -64,8 +65,9 @@ export function baseStyle(options: BaseStyleOptions): StyleSpecification {
     },
     layers: [
       { id: 'paper', type: 'background', paint: { 'background-color': palette.paper } },
-      ...reliefLayers(palette),
+      tintLayer(palette),
       ...coverLayers(palette),
+      shadingLayer(palette),
       ...contourLayers(palette),
       ...waterLayers(palette),
       ...wayLayers(palette),

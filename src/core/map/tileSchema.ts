@@ -32,17 +32,19 @@ export interface TileLayers {
   waterway: { kind: 'river' | 'stream'; name?: string; isSeasonal?: true };
   way: { kind: WayKind; isBridge?: true };
   building: Record<string, never>;
-  route: Record<string, never>;
+  route: { kind: 'whole' | 'road' };
   poi: {
     id: string;
     type: PoiType;
     symbol: PoiSymbol;
     name?: string;
-    isOvernight?: true;
+
+    /** An overnight stop, or a pass that a route crosses. */
+    isMajor?: true;
   } & Ranked &
     HeightLabels;
   peak: { name?: string } & Ranked & HeightLabels;
-  place: { kind: 'town' | 'locality' | 'lake' | 'glacier'; name: string } & Ranked;
+  place: { kind: 'locality' | 'lake' | 'glacier'; name: string } & Ranked;
   landmark: { kind: LandmarkKind; name?: string };
 }
 export type TileLayerName = keyof TileLayers;

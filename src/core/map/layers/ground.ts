@@ -7,40 +7,41 @@ import { byZoom, fromPack, inked, isOneOf, ROUND } from './parts';
 
 export const TERRAIN_SOURCE = 'terrain';
 
-/** These go straight above the background: on iOS an opaque fill beneath has hidden them. */
-export function reliefLayers(palette: MapPalette): LayerSpecification[] {
-  return [
-    {
-      id: 'height-tint',
-      type: 'color-relief',
-      source: TERRAIN_SOURCE,
-      paint: {
-        // Sea level is blank paper, which is all that a pack without terrain holds.
-        'color-relief-color': [
-          'interpolate',
-          ['linear'],
-          ['elevation'],
-          1,
-          palette.paper,
-          ...palette.heights.flat(),
-        ],
-      },
+export function tintLayer(palette: MapPalette): LayerSpecification {
+  return {
+    id: 'height-tint',
+    type: 'color-relief',
+    source: TERRAIN_SOURCE,
+    paint: {
+      // Sea level is blank paper, which is all that a pack without terrain holds.
+      'color-relief-color': [
+        'interpolate',
+        ['linear'],
+        ['elevation'],
+        1,
+        palette.paper,
+        ...palette.heights.flat(),
+      ],
     },
-    {
-      id: 'relief',
-      type: 'hillshade',
-      source: TERRAIN_SOURCE,
-      paint: {
-        'hillshade-method': 'igor',
-        'hillshade-illumination-anchor': 'map',
-        'hillshade-illumination-direction': 315,
-        'hillshade-shadow-color': palette.shadow,
-        'hillshade-highlight-color': palette.sunlight,
-        // Close in, the shading is magnified to a blur and the contours take over.
-        'hillshade-exaggeration': byZoom([7, 0.3], [11, 0.5], [13, 0.42], [16, 0.2]),
-      },
+  };
+}
+
+/** Every fill beneath this must be translucent: on iOS an opaque one has been reported to hide it. */
+export function shadingLayer(palette: MapPalette): LayerSpecification {
+  return {
+    id: 'relief',
+    type: 'hillshade',
+    source: TERRAIN_SOURCE,
+    paint: {
+      'hillshade-method': 'igor',
+      'hillshade-illumination-anchor': 'map',
+      'hillshade-illumination-direction': 315,
+      'hillshade-shadow-color': palette.shadow,
+      'hillshade-highlight-color': palette.sunlight,
+      // Close in, the shading is magnified to a blur and the contours take over.
+      'hillshade-exaggeration': byZoom([7, 0.45], [10, 0.55], [12, 0.45], [14, 0.28], [16, 0.15]),
     },
-  ];
+  };
 }
 
 function coverLayer(kind: CoverKind, palette: MapPalette): LayerSpecification {

@@ -5,10 +5,10 @@ import type {
   LineLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
 import type { MapPalette } from '../palette';
-import { byZoom, fromPack, ROUND } from './parts';
+import { byZoom, fromPack, isOneOf, ROUND } from './parts';
 
 const trailWidth = (extra: number): Expression =>
-  byZoom([7, 1.5 + extra * 0.6], [11, 2.4 + extra * 0.85], [14, 3.4 + extra], [17, 6 + extra]);
+  byZoom([7, 1.5 + extra * 0.6], [11, 2.7 + extra * 0.85], [14, 4 + extra], [17, 7 + extra]);
 
 function stroke(
   id: string,
@@ -26,10 +26,24 @@ function stroke(
 }
 
 export function trailLayers(palette: MapPalette): LayerSpecification[] {
+  const routes = { ...fromPack('route'), filter: isOneOf('kind', 'whole') };
   return [
-    stroke('trail-edge', fromPack('route'), palette.routeEdge, 2),
-    stroke('trail', fromPack('route'), palette.route, 0),
+    stroke('trail-edge', routes, palette.routeEdge, 1.8),
+    stroke('trail', routes, palette.route, 0),
   ];
+}
+
+/** A pale core where a route follows a jeep road, as the road itself is drawn. */
+export function roadMarkLayer(palette: MapPalette): LayerSpecification {
+  return {
+    id: 'trail-on-road',
+    type: 'line',
+    ...fromPack('route'),
+    minzoom: 10.5,
+    filter: isOneOf('kind', 'road'),
+    layout: ROUND,
+    paint: { 'line-color': '#FFF4E0', 'line-width': byZoom([10.5, 0.7], [14, 1.4], [17, 2.6]) },
+  };
 }
 
 export function highlightLayers(source: string, palette: MapPalette): LayerSpecification[] {

@@ -21,6 +21,7 @@ export const POI_LAYER_IDS = [
   'teahouse',
   'water-point',
   'village',
+  'side-pass',
   'stop',
   'pass',
 ] as const;
@@ -67,7 +68,7 @@ function villageLayer(id: 'village' | 'stop', look: MapLook): SymbolLayerSpecifi
   return {
     id,
     ...POIS,
-    filter: ['all', isOneOf('type', 'village'), ['==', ['has', 'isOvernight'], isStop]],
+    filter: ['all', isOneOf('type', 'village'), ['==', ['has', 'isMajor'], isStop]],
     layout: {
       'symbol-sort-key': ['get', 'rank'],
       'icon-image': markIcon('village', look),
@@ -81,28 +82,29 @@ function villageLayer(id: 'village' | 'stop', look: MapLook): SymbolLayerSpecifi
         nameOverHeight(look),
       ],
       'text-font': [isStop ? MAP_FONTS.bold : MAP_FONTS.regular],
-      'text-size': isStop ? byZoom([7, 11], [11, 13.5], [15, 16]) : byZoom([10, 11], [15, 14]),
+      'text-size': isStop ? byZoom([7, 10.5], [11, 13.5], [15, 16]) : byZoom([10, 11], [15, 14]),
       'text-variable-anchor': ['left', 'right', 'top', 'bottom'],
       'text-radial-offset': 0.6,
       'text-justify': 'auto',
       'text-max-width': 7,
       'text-line-height': 1.1,
-      'text-padding': isStop ? 2 : 6,
+      'text-padding': isStop ? 1 : 5,
     },
     paint: inked(palette.text, palette),
   };
 }
 
-function passLayer(look: MapLook): SymbolLayerSpecification {
+/** A pass that no route crosses gives way to the overnight stops. */
+function passLayer(id: 'pass' | 'side-pass', look: MapLook): SymbolLayerSpecification {
   const palette = mapPalette(look.isDark);
   return {
-    id: 'pass',
+    id,
     ...POIS,
-    filter: isOneOf('type', 'pass'),
+    filter: ['all', isOneOf('type', 'pass'), ['==', ['has', 'isMajor'], id === 'pass']],
     layout: {
       'symbol-sort-key': ['get', 'rank'],
       'icon-image': 'pass',
-      'icon-size': iconSize([7, 0.7], [12, 1.1]),
+      'icon-size': iconSize([7, 0.8], [12, 1.25]),
       'icon-padding': 0,
       'text-field': nameOverHeight(look),
       'text-font': [MAP_FONTS.bold],
@@ -128,6 +130,7 @@ export function poiLayers(look: MapLook): Record<PoiLayerId, SymbolLayerSpecific
     'water-point': badgeLayer('water-point', isOneOf('type', 'water'), palette.waterText, look),
     village: villageLayer('village', look),
     stop: villageLayer('stop', look),
-    pass: passLayer(look),
+    'side-pass': passLayer('side-pass', look),
+    pass: passLayer('pass', look),
   };
 }

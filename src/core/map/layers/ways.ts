@@ -80,7 +80,7 @@ export function wayLayers(palette: MapPalette): LayerSpecification[] {
       paint: {
         'line-color': palette.bridge,
         'line-width': byZoom([13, 1.2], [17, 2]),
-        'line-gap-width': byZoom([13, 5], [17, 10]),
+        'line-gap-width': byZoom([13, 6.5], [17, 11]),
       },
     },
   ];
