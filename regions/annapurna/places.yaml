@@ -3,7 +3,7 @@
 # terrain. See docs/routes.md.
 
 # Marsyangdi valley
-Besisahar: { at: [84.37614, 28.23132], aboutM: 790 }
+Besisahar: { at: [84.37527, 28.23399], aboutM: 790 }
 Bhulbhule: { at: [84.3715, 28.2904], aboutM: 860 }
 Ngadi: { at: [84.39965, 28.30941], aboutM: 940 }
 Lampata: { at: [84.40358, 28.33415], aboutM: 1110 }

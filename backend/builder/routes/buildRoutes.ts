@@ -2,10 +2,13 @@ import type { PackContent } from '@core/pack/content';
 import { REGION_DIR } from '../../paths';
 import { readRegion, type RegionDefinition } from '../region';
 import type { MapSources } from '../sources/model';
+import { readCheckRecord } from './checks/record';
+import { verdictOf } from './checks/verdict';
 import { measureDay, sketchDay, type DayLine } from './dayLine';
-import { openSurvey } from './heights/survey';
+import { HeightSurvey } from './heights/survey';
 import { readItineraries, type PlannedDay } from './itinerary';
 import { TrailNetwork } from './line/network';
+import { FootprintIndex, readRecording } from './recordings';
 import { measureRoute } from './routeFacts';
 
 type DrawDay = (day: PlannedDay, where: string) => DayLine;
@@ -13,7 +16,9 @@ type DrawDay = (day: PlannedDay, where: string) => DayLine;
 /** Routes share many days, and each is measured once. */
 async function dayMeasurer(sources: MapSources, region: RegionDefinition): Promise<DrawDay> {
   const network = new TrailNetwork(sources.osm.lines);
-  const survey = await openSurvey(sources, region.points);
+  const recordings = await Promise.all(sources.walkFiles.map((path) => readRecording(path)));
+  const prints = new FootprintIndex(recordings.flatMap(({ segments }) => segments));
+  const survey = new HeightSurvey(sources, prints, region.points);
   const measured = new Map<string, DayLine>();
   return (day, where) => {
     const key = JSON.stringify(day.waypoints);
@@ -31,13 +36,14 @@ export async function buildRoutes(
   const region = readRegion(regionDir);
   const itineraries = readItineraries(regionDir, region.bounds);
   const drawDay: DrawDay = sources ? await dayMeasurer(sources, region) : sketchDay;
+  const record = sources ? readCheckRecord(regionDir) : {};
 
   const built = itineraries.map((itinerary) => {
     const lines = itinerary.days.map((day, index) =>
       drawDay(day, `${itinerary.id}, day ${index + 1}`),
     );
     const { facts, days } = measureRoute(itinerary, lines);
-    return { route: { ...facts, lastCheckedMonth: null, evidence: null }, days };
+    return { route: { ...facts, ...verdictOf(record, days) }, days };
   });
   return { routes: built.map(({ route }) => route), days: built.flatMap(({ days }) => days) };
 }

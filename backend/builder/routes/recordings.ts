@@ -15,7 +15,7 @@ export interface Recording {
   segments: GpxPoint[][];
 }
 
-export async function readRecording(path: string, withTimes: boolean): Promise<Recording> {
+export async function readRecording(path: string, { withTimes = false } = {}): Promise<Recording> {
   try {
     const file = await stat(path);
     if (!file.isFile()) throw new Refusal(`${path}: this is not a file. Name the GPX files.`);

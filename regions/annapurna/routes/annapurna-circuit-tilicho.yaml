@@ -14,7 +14,7 @@ days:
   - { dayWalk: [Bhraga, Ice Lake, Bhraga] }
   - { to: Shree Kharka, via: [Khangsar] }
   - { to: Tilicho Base Camp }
-  - { to: Shree Kharka, via: [Tilicho Lake, Tilicho Base Camp] }
+  - { to: Shree Kharka, via: [Tilicho Lake Viewpoint, Tilicho Base Camp] }
   - { to: Yak Kharka, via: [Upper Khangsar] }
   - { to: Thorong Phedi, via: [Letdar] }
   - { to: Muktinath, via: [Thorong High Camp, Thorong La, Chabarbu] }
@@ -28,5 +28,5 @@ places:
   Khangsar: { at: [83.97333, 28.66965], aboutM: 3750 }
   Shree Kharka: { at: [83.9535, 28.68025], aboutM: 4070 }
   Tilicho Base Camp: { at: [83.9065, 28.68014], aboutM: 4140 }
-  Tilicho Lake: { at: [83.86436, 28.67746], aboutM: 5020, kind: viewpoint }
+  Tilicho Lake Viewpoint: { at: [83.86436, 28.67746], aboutM: 5020, kind: viewpoint }
   Upper Khangsar: { at: [83.97196, 28.67694], aboutM: 4130 }

@@ -3,7 +3,7 @@ import { metresBetween } from '../geo/distance';
 
 const LEVEL_M_PER_HOUR = 4000;
 const ASCENT_M_PER_HOUR = 450;
-const DESCENT_M_PER_HOUR = 1200;
+const DESCENT_M_PER_HOUR = 1000;
 const SLOWS_ABOVE_M = 3000;
 const SLOWING_PER_M = 0.15 / 1000;
 
@@ -23,9 +23,11 @@ export function walkingHours(
     if (!from || !to) break;
     const rise = to[2] - from[2];
     const level = metresBetween(from[0], from[1], to[0], to[1]) / LEVEL_M_PER_HOUR;
-    const vertical = rise > 0 ? rise / ASCENT_M_PER_HOUR : -rise / DESCENT_M_PER_HOUR;
+    const up = Math.max(0, rise) / ASCENT_M_PER_HOUR;
+    const down = Math.max(0, -rise) / DESCENT_M_PER_HOUR;
+    // Thin air slows the work of walking and climbing; going down is limited by the knees.
     const aboveM = Math.max(0, (from[2] + to[2]) / 2 - SLOWS_ABOVE_M);
-    hours += (level + vertical) * (1 + aboveM * SLOWING_PER_M);
+    hours += (level + up) * (1 + aboveM * SLOWING_PER_M) + down;
   }
   return hours;
 }
