@@ -10,6 +10,12 @@ points:
   - { name: Larkya La, kind: pass, at: [84.5206, 28.6645], heightM: 5100 }
   - { name: Poon Hill, kind: summit, at: [83.6895, 28.4001], heightM: 3210 }
   - { name: Annapurna Base Camp, kind: place, at: [83.8781, 28.5307], heightM: 4130 }
+  # The map data may name these in Devanagari only.
+  - { name: Annapurna I, kind: summit, at: [83.8271, 28.5963], heightM: 8091 }
+  - { name: Annapurna II, kind: summit, at: [84.1218, 28.535], heightM: 7937 }
+  - { name: Annapurna III, kind: summit, at: [83.9891, 28.5854], heightM: 7555 }
+  - { name: Annapurna IV, kind: summit, at: [84.0836, 28.5369], heightM: 7525 }
+  - { name: Manaslu, kind: summit, at: [84.5597, 28.55], heightM: 8163 }
 
 # Villages reported to have a safe drinking water station. The spot in the village is not known.
 waterStations:

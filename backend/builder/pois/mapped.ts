@@ -52,13 +52,13 @@ function kindsOf(tags: Tags): Pick<Candidate, 'type' | 'waterKind'>[] {
 }
 
 /** "5416", "5,416 m", "17769 ft". Any other form is left to the terrain. */
-function taggedHeight(ele = ''): number | undefined {
+export function taggedHeight(ele = ''): number | undefined {
   const [, digits, unit] = /^(\d+(?:,\d{3})?(?:\.\d+)?)\s*(m|ft|')?$/.exec(ele.trim()) ?? [];
   if (!digits) return undefined;
   return Number(digits.replace(',', '')) / (unit && unit !== 'm' ? FEET_PER_METRE : 1);
 }
 
-function centreOf(ring: LonLat[]): LonLat {
+export function centreOf(ring: LonLat[]): LonLat {
   const [west, south, east, north] = extentOf(ring);
   return [(west + east) / 2, (south + north) / 2];
 }

@@ -19,7 +19,9 @@ function daysText(dayNos: readonly number[]): string {
     if (run?.at(-1) === dayNo - 1) run.push(dayNo);
     else runs.push([dayNo]);
   }
-  const parts = runs.flatMap((run) => (run.length > 2 ? `${run[0]} to ${run.at(-1)}` : run));
+  const parts = runs.flatMap((run) =>
+    run.length > 2 ? `${run[0]} to ${run.at(-1)}` : run.map(String),
+  );
   const list = [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ');
   return `${dayNos.length === 1 ? 'day' : 'days'} ${list}`;
 }
