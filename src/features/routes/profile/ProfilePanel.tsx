@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { distanceText, heightText } from '@core/format/figures';
+import { mapPalette } from '@core/map/palette';
 import type { RouteDay, TrekRoute } from '@core/pack/route';
 import { alongOf, xOf, yOf } from '@core/profile/plot';
 import { heightAlong, profileOf } from '@core/profile/profile';
@@ -18,8 +19,6 @@ import { useChartFrame } from './useChartFrame';
 
 const DOT = 14;
 const SNAP_PIXELS = 1.5;
-/** The map's own blue dot. */
-const POSITION_BLUE = '#1A73E8';
 
 interface ProfilePanelProps {
   route: TrekRoute;
@@ -27,7 +26,7 @@ interface ProfilePanelProps {
 }
 
 export function ProfilePanel({ route, days }: ProfilePanelProps): ReactElement {
-  const { colors } = useTrekTheme();
+  const { colors, dark } = useTrekTheme();
   const profile = profileOf(route.geometry);
   const { frame, onLayout } = useChartFrame(useMemo(() => [profile], [profile]));
   const { plot, unit } = frame;
@@ -70,6 +69,7 @@ export function ProfilePanel({ route, days }: ProfilePanelProps): ReactElement {
     ],
   });
   const dot = [styles.dot, { borderColor: colors.surface }];
+  const blue = { backgroundColor: mapPalette(dark).position };
   const rule = {
     top: plot.top,
     height: plot.bottom - plot.top,
@@ -95,7 +95,7 @@ export function ProfilePanel({ route, days }: ProfilePanelProps): ReactElement {
           <ProfileDrawing route={route} days={days} frame={frame} />
           <View style={[styles.rule, rule]} />
           <View style={[dot, styles.pinned, { backgroundColor: colors.route }, dotAt(alongM)]} />
-          {here && <View style={[dot, styles.pinned, styles.here, dotAt(here.alongM)]} />}
+          {here && <View style={[dot, styles.pinned, blue, dotAt(here.alongM)]} />}
         </View>
       </GestureDetector>
       <Legend
@@ -105,7 +105,7 @@ export function ProfilePanel({ route, days }: ProfilePanelProps): ReactElement {
             text: 'Acclimatisation day',
             swatch: [styles.band, { backgroundColor: colors.secondary }],
           },
-          here && { text: `You, at ${distanceText(here.alongM)}`, swatch: [dot, styles.here] },
+          here && { text: `You, at ${distanceText(here.alongM)}`, swatch: [dot, blue] },
         ]}
       />
     </Panel>
@@ -116,7 +116,6 @@ const styles = StyleSheet.create({
   rule: { position: 'absolute', left: 0, width: 2 },
   pinned: { position: 'absolute', left: 0, top: 0 },
   dot: { width: DOT, height: DOT, borderRadius: DOT / 2, borderWidth: 2 },
-  here: { backgroundColor: POSITION_BLUE },
   night: { width: 8, height: 8, borderRadius: 4, borderWidth: 1.5 },
   band: { width: 10, height: 14, opacity: BAND_OPACITY },
 });
