@@ -1,7 +1,7 @@
 import type { Poi } from '../pack/poi';
-import { metresFrom, stageAlong, stageOn, type Course, type Stage } from './course';
-import { nearestFoot } from './lineIndex';
-import { oppositeLegs } from './placement';
+import { metresFrom, stageAlong, stageOn, type Course, type Position, type Stage } from './course';
+import { feetWithin, nearestFoot } from './lineIndex';
+import { likeliest, ON_TRAIL_M, oppositeLegs, STROLL_M } from './placement';
 import { isAtStop, type Progress } from './progress';
 import { effortBetween, type Effort } from './stretch';
 import { nextWaypoint, WAYPOINT_TYPES, type Waypoints, type WaypointType } from './waypoints';
@@ -13,6 +13,8 @@ export type Standing =
   | { kind: 'resting' }
   | { kind: 'arrived' }
   | { kind: 'past'; awayM: number }
+  /** Off the route but alongside today's stage, as on the road across the river. */
+  | { kind: 'beside'; offM: number; alongM: number }
   | { kind: 'off'; offM: number; stopAwayM: number }
   /** `otherDayNo` is the day on which the plan itself walks this way. */
   | { kind: 'back'; toName: string; toM: number; otherDayNo: number | null };
@@ -41,16 +43,22 @@ function turnedBack(course: Course, alongM: number): Standing {
   return { kind: 'back', toName: day.fromName, toM: alongM - startM, otherDayNo };
 }
 
+function offRoute({ line }: Course, stage: Stage, seen: Position, lastM: number): Standing {
+  const { offM } = nearestFoot(line, seen.lon, seen.lat);
+  const feet = feetWithin(line, seen.lon, seen.lat, Math.min(STROLL_M, offM + ON_TRAIL_M)).filter(
+    ({ alongM }) => alongM >= stage.startM && alongM <= stage.endM,
+  );
+  if (feet.length === 0) return { kind: 'off', offM, stopAwayM: metresFrom(seen, stage.stop) };
+  return { kind: 'beside', offM, alongM: likeliest(feet, lastM, Infinity).alongM };
+}
+
 function standingOf(course: Course, stage: Stage, progress: Progress): Standing {
   const { seen, place } = progress;
   const isRestDay = stage.endM === stage.startM;
   if (isAtStop(progress, stage)) return { kind: isRestDay ? 'resting' : 'arrived' };
-  if (seen?.isOff) {
-    const { offM } = nearestFoot(course.line, seen.lon, seen.lat);
-    return { kind: 'off', offM, stopAwayM: metresFrom(seen, stage.stop) };
-  }
+  if (isRestDay && seen && metresFrom(seen, stage.stop) < STROLL_M) return { kind: 'resting' };
+  if (seen?.isOff) return offRoute(course, stage, seen, place?.alongM ?? stage.startM);
   if (!seen || !place) return { kind: isRestDay ? 'resting' : 'unplaced' };
-  if (isRestDay && !progress.isChosen) return { kind: 'resting' };
   if (place.alongM > stage.endM) return { kind: 'past', awayM: metresFrom(seen, stage.stop) };
   return place.backToM === null ? { kind: 'walking' } : turnedBack(course, place.alongM);
 }
@@ -59,7 +67,8 @@ export function outlookOf(course: Course, progress: Progress): Outlook {
   const stage = stageOn(course, progress.dayNo);
   const standing = standingOf(course, stage, progress);
   const isAtOffRouteLodge = standing.kind === 'arrived' && progress.seen?.isOff;
-  const alongM = isAtOffRouteLodge ? stage.endM : (progress.place?.alongM ?? stage.startM);
+  const lastM = isAtOffRouteLodge ? stage.endM : (progress.place?.alongM ?? stage.startM);
+  const alongM = standing.kind === 'beside' ? standing.alongM : lastM;
   const left = effortBetween(course.line, Math.min(alongM, stage.endM), stage.endM);
   return { stage, standing, alongM, left };
 }
@@ -67,7 +76,7 @@ export function outlookOf(course: Course, progress: Progress): Outlook {
 /** The next water, teahouse and pass in the direction being walked, today or later. */
 export function upcomingOf(course: Course, waypoints: Waypoints, outlook: Outlook): Upcoming[] {
   const { alongM, stage, standing } = outlook;
-  if (standing.kind === 'off') return [];
+  if (standing.kind === 'off' || standing.kind === 'beside') return [];
   return WAYPOINT_TYPES.flatMap((type) => {
     const next = nextWaypoint(waypoints[type], alongM, standing.kind === 'back');
     if (!next) return [];

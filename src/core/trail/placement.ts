@@ -11,7 +11,6 @@ export const SAME_PATH_M = 10;
 export const STROLL_M = 1500;
 
 const TURN_M = 200;
-const ADVANCE_M = 50;
 const WALK_M_PER_MS = 3000 / 3_600_000;
 const JEEP_M_PER_MS = 40_000 / 3_600_000;
 /** How many metres off the line a fix may be before a far likelier leg loses to a nearer one. */
@@ -37,7 +36,7 @@ export function placeAt(alongM: number, atMs: number): Place {
 }
 
 /** Weighs how near each leg is against how far along the line the trekker would have had to move. */
-function likeliest(feet: readonly Foot[], fromM: number, elapsedMs: number): Foot {
+export function likeliest(feet: readonly Foot[], fromM: number, elapsedMs: number): Foot {
   const evenM = Math.min(...feet.map((foot) => foot.offM)) + SAME_PATH_M;
   const usualM = Math.min(300, 20 + elapsedMs * WALK_M_PER_MS);
   const cost = ({ alongM, offM }: Foot): number => {
@@ -49,7 +48,7 @@ function likeliest(feet: readonly Foot[], fromM: number, elapsedMs: number): Foo
 
 function movedOn(last: Place, alongM: number, atMs: number): Place {
   const hasResumed = last.backToM !== null && alongM > last.backToM + TURN_M / 2;
-  if (hasResumed || alongM > last.furthestM + ADVANCE_M) return placeAt(alongM, atMs);
+  if (hasResumed || alongM > last.furthestM) return placeAt(alongM, atMs);
   const isBack = last.backToM !== null || alongM < last.furthestM - TURN_M;
   const backToM = isBack ? Math.min(alongM, last.backToM ?? alongM) : null;
   return { ...last, alongM, atMs, backToM };
@@ -94,7 +93,8 @@ export function placeFix(
   fix: Fix,
 ): Place | null {
   const elapsedMs = last && fix.atMs >= last.atMs ? fix.atMs - last.atMs : Infinity;
-  const fromM = last?.alongM ?? stage.startM;
+  // Measured from the furthest point, sliding back from a hairpin soon costs more than rounding it.
+  const fromM = last ? (last.backToM === null ? last.furthestM : last.alongM) : stage.startM;
   // Straying towards another leg is not being on it, unless even a jeep could have got there.
   const feet = feetWithin(line, fix.lon, fix.lat, ON_TRAIL_M).filter(
     ({ alongM, offM }) =>

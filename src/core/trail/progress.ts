@@ -49,18 +49,22 @@ function isAround({ seen, place }: Progress, stage: Stage): boolean {
   return stage.isStay || seen.isOff || (place !== null && stage.endM - place.alongM < STROLL_M);
 }
 
-export function isAtStop({ seen, place }: Progress, stage: Stage): boolean {
+export function isAtStop({ seen, place, reachedDayNo }: Progress, stage: Stage): boolean {
   if (!seen) return false;
   const awayM = metresFrom(seen, stage.stop);
   if (seen.isOff) return !stage.isStay && awayM < 2 * AT_STOP_M;
-  return place !== null && place.alongM > stage.endM - AT_STOP_M && awayM < AT_STOP_M;
+  // Wider once reached, so that the edge of a village does not flicker.
+  const radiusM = reachedDayNo === stage.day.dayNo ? 1.5 * AT_STOP_M : AT_STOP_M;
+  return place !== null && place.alongM > stage.endM - radiusM && awayM < radiusM;
 }
 
 /** A night at a stage's stop starts the next stage. So does each further night of a stay. */
-export function withDate(course: Course, progress: Progress, nowMs: number): Progress {
+function withDate(course: Course, progress: Progress, nowMs: number): Progress {
   const date = nepalDay(nowMs);
   if (date === progress.date) return progress;
-  let next: Progress = { ...progress, date, isChosen: false, reachedDayNo: null };
+  // Yesterday's way back to the lodge says nothing of today's direction.
+  const place = progress.place && placeAt(progress.place.alongM, progress.place.atMs);
+  let next: Progress = { ...progress, date, isChosen: false, reachedDayNo: null, place };
   for (let nights = daysApart(progress.date ?? date, date); nights > 0; nights--) {
     if (next.dayNo >= course.stages.length || !isAround(next, stageOn(course, next.dayNo))) break;
     next = { ...next, dayNo: next.dayNo + 1, place: null };

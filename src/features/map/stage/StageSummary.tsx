@@ -23,7 +23,7 @@ export function StageSummary(props: StageSummaryProps): ReactElement {
   const { stage, standing, alongM, left } = report;
   const following = course.stages[stage.day.dayNo];
   const isDone = ['arrived', 'resting', 'past'].includes(standing.kind);
-  const isPlaced = standing.kind === 'walking' || standing.kind === 'back';
+  const isPlaced = ['walking', 'back', 'beside'].includes(standing.kind);
   const otherDayNo = standing.kind === 'back' ? standing.otherDayNo : null;
   return (
     <>
@@ -31,10 +31,12 @@ export function StageSummary(props: StageSummaryProps): ReactElement {
         <Remark key={remark.icon} {...remark} />
       ))}
       {isDone && following && <NextDay stage={following} />}
-      {!isDone && standing.kind !== 'off' && stage.endM > stage.startM && (
+      {!isDone && standing.kind !== 'off' && (
         <>
           <EffortFigures effort={left} distanceLabel={isPlaced ? 'Left' : 'Distance'} />
-          <StageSilhouette line={course.line} stage={stage} alongM={isPlaced ? alongM : null} />
+          {stage.endM > stage.startM && (
+            <StageSilhouette line={course.line} stage={stage} alongM={isPlaced ? alongM : null} />
+          )}
         </>
       )}
       {standing.kind === 'past' && following && (

@@ -32,6 +32,10 @@ function standingRemark({ stage, standing }: StageReport, hasFix: boolean): Rema
         text: `${cause} This is the whole day from ${fromName}.`,
       };
     }
+    case 'beside': {
+      const text = `${distanceText(standing.offM)} off the route. Figures are from its nearest part.`;
+      return { icon: 'map-marker-alert-outline', text, isCaution: true };
+    }
     case 'off': {
       const [off, away] = [distanceText(standing.offM), distanceText(standing.stopAwayM)];
       const text = `${off} off the route. ${toName} is ${away} away in a straight line.`;
