@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import * as mdi from '@mdi/js';
 import sharp from 'sharp';
 import { ICON_OVERSAMPLING, type MapIconName } from '@core/map/icons';
-import { mapPalette, type MapPalette } from '@core/map/palette';
+import { mapPalette, TEAHOUSE_BADGE, type MapPalette } from '@core/map/palette';
 import { PROJECT_ROOT } from '../backend/paths';
 
 const WHITE = '#FFFFFF';
@@ -58,7 +58,7 @@ const ICONS: Record<MapIconName, string> = {
   spring: badge(DISC, WATER, shape(mdi.mdiWater, WHITE)),
   stream: badge(DISC, WHITE, shape(mdi.mdiWaves, WATER), WATER),
   pass: badge(DIAMOND, '#6A35A0', strokes('M5.5 7 9 9.5V14.5L5.5 17M18.5 7 15 9.5V14.5L18.5 17')),
-  teahouse: badge(SQUARE, '#7A4419', shape(mdi.mdiBed, WHITE)),
+  teahouse: badge(SQUARE, TEAHOUSE_BADGE, shape(mdi.mdiBed, WHITE)),
   checkpoint: badge(SQUARE, '#3D4A57', shape(mdi.mdiShieldCheck, WHITE)),
   health: badge(SQUARE, '#1E7A46', shape(mdi.mdiHospital, WHITE)),
   helipad: badge(SQUARE, '#3D4A57', strokes('M6 4V20M18 4V20M6 12H18')),

@@ -21,7 +21,7 @@ export type MapFeatures = { [Layer in TileLayerName]?: MapFeature<Layer>[] };
 export function heightLabels(metres: number, isEstimated = false): HeightLabels {
   if (!isEstimated) return { m: heightText(metres, 'm'), ft: heightText(metres, 'ft') };
   const about = (unit: HeightUnit, stepM: number): string =>
-    `~${heightText(Math.round(metres / stepM) * stepM, unit)}`;
+    `c.\u00a0${heightText(Math.round(metres / stepM) * stepM, unit)}`;
   return { m: about('m', 10), ft: about('ft', 50 / FEET_PER_METRE) };
 }
 

@@ -22,7 +22,7 @@ const SAME_PEAK_M = 300;
 const SAME_NAME_M = 2000;
 /** A peak is lettered once it stands this far, on the screen, from any higher one. */
 const PEAK_ROOM_PIXELS = 75;
-const LAKE_NAME_PIXELS = 12;
+const LAKE_NAME_PIXELS = 20;
 /** An ilaaka is a ward, and in Nepal's data the usual tag for a small settlement. */
 const LOCALITIES = /^(ilaa?ka|locality|farm|neighbourhood|suburb)$/;
 
@@ -78,11 +78,11 @@ function lakeNames({ areas }: OsmData): MapFeature<'place'>[] {
     const name = (isLake || cover === 'glacier') && labelOf(tags);
     if (!name) return [];
     const outline = polygons[0]![0]!;
-    const minZoom = zoomToSpan(sizeOf(outline), LAKE_NAME_PIXELS);
+    const minZoom = Math.round(zoomToSpan(sizeOf(outline), LAKE_NAME_PIXELS));
     return {
       minZoom,
       shape: pointShape(centreOf(outline)),
-      properties: { kind: isLake ? 'lake' : 'glacier', name, rank: Math.round(minZoom) },
+      properties: { kind: isLake ? 'lake' : 'glacier', name, rank: minZoom },
     };
   });
 }

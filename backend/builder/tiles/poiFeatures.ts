@@ -3,10 +3,11 @@ import { drawableName } from '@core/map/lettering';
 import { TILE_ZOOMS, type HeightLabels, type PoiSymbol } from '@core/map/tileSchema';
 import type { PackContent } from '@core/pack/content';
 import type { Poi } from '@core/pack/poi';
-import type { RouteDay } from '@core/pack/route';
+
 import { indexByPlace } from '../pois/nearby';
 import type { OsmPoint } from '../sources/model';
 import { heightLabels, type MapFeature } from './features';
+import { clearestAnchor } from './labelSide';
 import { pointShape } from './shapes';
 
 /** In order of importance. */
@@ -34,11 +35,12 @@ const SETTLEMENTS = new Map<string | undefined, [zoom: number, weight: number]>(
   ['village', [10, 1]],
 ]);
 
-/** A night counts one. An end of a route counts three, and so does a day spent in one place. */
-function stopWeights(days: RouteDay[]): Map<string, number> {
+/** A night counts one. A route's ends, its high point and its acclimatisation stops count more. */
+function stopWeights({ routes, days }: PackContent): Map<string, number> {
   const weights = new Map<string, number>();
   const add = (name: string, weight: number): unknown =>
     weights.set(name, (weights.get(name) ?? 0) + weight);
+  for (const { highPointName } of routes) add(highPointName, 5);
   days.forEach((day, i) => {
     if (day.dayNo === 1) add(day.fromName, 3);
     const isLast = days[i + 1]?.routeId !== day.routeId;
@@ -47,17 +49,23 @@ function stopWeights(days: RouteDay[]): Map<string, number> {
   return weights;
 }
 
+/** "Lodge near Chame" says nothing that the map does not, and every lodge has a restaurant. */
+function shortName({ type, name }: Poi): string | undefined {
+  if (type === 'village' || type === 'pass') return drawableName(name);
+  return name.includes(' near ')
+    ? undefined
+    : drawableName(name.replace(/ (and|&) rest\w*nt$/i, ''));
+}
+
 function heightOf({ type, elevationM, isElevationEstimated }: Poi): HeightLabels {
   return type === 'pass' || type === 'village'
     ? heightLabels(elevationM, isElevationEstimated)
     : {};
 }
 
-export function poiFeatures(
-  { pois, routes, days }: PackContent,
-  mapped: OsmPoint[],
-): MapFeature<'poi'>[] {
-  const weights = stopWeights(days);
+export function poiFeatures(content: PackContent, mapped: OsmPoint[]): MapFeature<'poi'>[] {
+  const { pois, routes } = content;
+  const weights = stopWeights(content);
   const nearRoute = indexByPlace(
     routes.flatMap(({ geometry }) => geometry),
     (point) => point,
@@ -93,8 +101,9 @@ export function poiFeatures(
         id,
         type,
         symbol,
-        name: drawableName(poi.name),
+        name: shortName(poi),
         isMajor: isMajor || undefined,
+        anchor: type === 'village' ? clearestAnchor([poi.lon, poi.lat], nearRoute) : undefined,
         rank: (SYMBOLS.indexOf(symbol) + 1) * RANKS_PER_SYMBOL - weight,
         ...heightOf(poi),
       },

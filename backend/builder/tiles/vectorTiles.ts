@@ -17,10 +17,10 @@ interface Precision {
   tolerance: number;
 }
 
-const SURVEYED: Precision = { extent: 8192, tolerance: 1 };
+const SURVEYED: Precision = { extent: 8192, tolerance: 1.2 };
 const SKETCHED: Precision = { extent: 4096, tolerance: 1.5 };
 /** Tiles above the deepest are never magnified more than twice. */
-const OVERVIEW: Precision = { extent: 2048, tolerance: 1.6 };
+const OVERVIEW: Precision = { extent: 2048, tolerance: 1.8 };
 const SKETCHED_LAYERS: TileLayerName[] = ['cover', 'contour', 'waterway'];
 
 const GEOMETRY_TYPES = { point: 1, line: 2, area: 3 } as const;

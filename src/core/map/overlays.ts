@@ -2,7 +2,13 @@ import type { LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
 import { highlightLayers, roadMarkLayer, trackLayers, trailLayers } from './layers/lines';
 import { lesserNameLayers, peakLayer } from './layers/names';
 import type { MapLook } from './layers/parts';
-import { POI_LAYER_IDS, poiLayers } from './layers/pois';
+import {
+  badgeLayer,
+  badgeNameLayer,
+  passLayer,
+  teahouseDotLayer,
+  villageLayers,
+} from './layers/pois';
 import { mapPalette, type MapPalette } from './palette';
 
 /** The GeoJSON sources that the map screen feeds. */
@@ -18,9 +24,6 @@ export const OVERLAY_SOURCES = {
   /** A point. */
   selected: 'selected',
 } as const;
-
-/** Their features carry the `id` of a POI. */
-export const TAPPABLE_LAYER_IDS: string[] = [...POI_LAYER_IDS];
 
 export interface OverlayOptions extends MapLook {
   shown: Record<'trail' | 'teahouses' | 'water' | 'passes', boolean>;
@@ -93,7 +96,6 @@ function positionLayers({ position, stalePosition }: MapPalette): LayerSpecifica
  */
 export function overlayLayers({ shown, ...look }: OverlayOptions): LayerSpecification[] {
   const palette = mapPalette(look.isDark);
-  const pois = poiLayers(look);
   return [
     ...accuracyLayers(palette),
     ...toggled(shown.trail, ...trailLayers(palette)),
@@ -101,15 +103,29 @@ export function overlayLayers({ shown, ...look }: OverlayOptions): LayerSpecific
     ...toggled(shown.trail, roadMarkLayer(palette)),
     ...trackLayers(OVERLAY_SOURCES.tracks, palette),
     selectedLayer(palette),
+    ...toggled(shown.teahouses, teahouseDotLayer()),
     ...lesserNameLayers(look),
-    pois.service,
-    ...toggled(shown.teahouses, pois.teahouse),
-    ...toggled(shown.water, pois['water-point']),
-    pois.village,
+    ...toggled(shown.water, badgeNameLayer('water-point', look)),
+    ...toggled(shown.teahouses, badgeNameLayer('teahouse', look)),
+    badgeNameLayer('service', look),
+    ...toggled(shown.teahouses, badgeLayer('teahouse')),
+    badgeLayer('service'),
+    ...toggled(shown.water, badgeLayer('water-point')),
+    ...villageLayers('village', look),
     peakLayer(look),
-    ...toggled(shown.passes, pois['side-pass']),
-    pois.stop,
-    ...toggled(shown.passes, pois.pass),
+    ...toggled(shown.passes, passLayer('side-pass', look)),
+    ...villageLayers('stop', look),
+    ...toggled(shown.water, badgeLayer('station')),
+    ...toggled(shown.passes, passLayer('pass', look)),
     ...positionLayers(palette),
   ];
 }
+
+/** Their features carry the `id` of a POI. */
+export const TAPPABLE_LAYER_IDS: string[] = overlayLayers({
+  isDark: false,
+  unit: 'm',
+  shown: { trail: true, teahouses: true, water: true, passes: true },
+})
+  .filter((layer) => 'source-layer' in layer && layer['source-layer'] === 'poi')
+  .map(({ id }) => id);

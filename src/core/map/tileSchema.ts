@@ -17,6 +17,9 @@ export type WayKind = 'highway' | 'road' | 'street' | 'track' | 'path' | 'runway
 export type LandmarkKind = 'airport' | 'camp' | 'shelter' | 'temple' | 'viewpoint';
 export type PoiSymbol = Exclude<PoiType, 'water'> | WaterKind;
 
+/** The part of a label that lies next to its point. */
+export type LabelAnchor = 'left' | 'right' | `${'top' | 'bottom'}${'' | '-left' | '-right'}`;
+
 /** A height as its label in each unit. */
 export type HeightLabels = Partial<Record<HeightUnit, string>>;
 
@@ -41,9 +44,11 @@ export interface TileLayers {
 
     /** An overnight stop, or a pass that a route crosses. */
     isMajor?: true;
+    anchor?: LabelAnchor;
   } & Ranked &
     HeightLabels;
   peak: { name?: string } & Ranked & HeightLabels;
+  /** A lake's or a glacier's rank is the zoom at which it is large enough to name. */
   place: { kind: 'locality' | 'lake' | 'glacier'; name: string } & Ranked;
   landmark: { kind: LandmarkKind; name?: string };
 }

@@ -33,7 +33,7 @@ export function trailLayers(palette: MapPalette): LayerSpecification[] {
   ];
 }
 
-/** A pale core where a route follows a jeep road, as the road itself is drawn. */
+/** Where a route follows a jeep road it is a double line, as the road itself is. */
 export function roadMarkLayer(palette: MapPalette): LayerSpecification {
   return {
     id: 'trail-on-road',
@@ -42,7 +42,10 @@ export function roadMarkLayer(palette: MapPalette): LayerSpecification {
     minzoom: 10.5,
     filter: isOneOf('kind', 'road'),
     layout: ROUND,
-    paint: { 'line-color': '#FFF4E0', 'line-width': byZoom([10.5, 0.7], [14, 1.4], [17, 2.6]) },
+    paint: {
+      'line-color': palette.routeCore,
+      'line-width': byZoom([10.5, 0.7], [14, 1.4], [17, 2.6]),
+    },
   };
 }
 

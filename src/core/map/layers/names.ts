@@ -56,7 +56,7 @@ export function lesserNameLayers(look: MapLook): LayerSpecification[] {
     {
       id: 'lake-name',
       ...places,
-      filter: isOneOf('kind', 'lake', 'glacier'),
+      filter: ['all', isOneOf('kind', 'lake', 'glacier'), ['>=', ['zoom'], ['get', 'rank']]],
       layout: {
         'symbol-sort-key': ['get', 'rank'],
         'text-field': name,
