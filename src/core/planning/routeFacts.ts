@@ -1,4 +1,4 @@
-import { distanceText, heightText, hoursText, type HeightUnit } from '../format/figures';
+import { countText, distanceText, heightText, hoursText, type HeightUnit } from '../format/figures';
 import type { Grade, TrekRoute } from '../pack/route';
 import { checkedText } from './checkWording';
 import type { PlannedDay } from './dayPlan';
@@ -27,12 +27,13 @@ export function furtherFacts(
 ): RouteFact[] {
   const { roadShare } = route;
   const longestHours = Math.max(0, ...days.map((day) => day.walkHours));
+  const acclimatising = days.filter((day) => day.isAcclimatisation);
   return [
     { label: 'Total ascent', value: heightText(route.ascentM, unit) },
     { label: 'Total descent', value: heightText(route.descentM, unit) },
     { label: 'Highest night', value: heightText(route.highestNightM, unit) },
     { label: 'Longest day', value: hoursText(longestHours) },
-    { label: 'Days to adjust', value: String(days.filter((day) => day.isAcclimatisation).length) },
+    { label: 'Acclimatising', value: countText(acclimatising.length, 'day') },
     {
       label: 'On jeep road',
       value: roadShare === null ? 'Unknown' : `${Math.round(roadShare * 100)}%`,

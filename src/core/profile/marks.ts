@@ -1,4 +1,4 @@
-import type { RouteDay, TrekRoute } from '../pack/route';
+import type { Landmark, RouteDay, TrekRoute } from '../pack/route';
 import { alongOf, textWidth, xOf, yOf, type Plot } from './plot';
 import { heightAlong, indexAt, type Profile } from './profile';
 
@@ -69,10 +69,14 @@ export function nameMarks(
   plot: Plot,
   fontSize: number,
 ): NameMark[] {
+  const highestFirst = (wanted: Landmark['kind']): Landmark[] =>
+    route.landmarks
+      .filter(({ kind }) => kind === wanted)
+      .sort((a, b) => profile.line[b.index]![2] - profile.line[a.index]![2]);
   const places = [
     { name: route.highPointName, index: profile.highIndex },
-    ...route.landmarks.filter(({ kind }) => kind === 'pass'),
-    ...route.landmarks.filter(({ kind }) => kind === 'viewpoint'),
+    ...highestFirst('pass'),
+    ...highestFirst('viewpoint'),
   ];
   const marks: NameMark[] = [];
   const isClear = ({ left, width, baseline }: NameMark): boolean =>

@@ -84,7 +84,8 @@ export function frameFor(profiles: readonly Profile[], size: FrameSize): Frame {
     ceilingM,
   };
   const heights = roundValues(
-    heightIn(unit, Math.max(0, plot.floorM)),
+    // The foot of the axis is left for the row of day numbers.
+    heightIn(unit, lowM - (ceilingM - lowM) * 0.04),
     heightIn(unit, ceilingM),
     (plot.bottom - plot.top) / (2 * fontSize),
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 import { distanceText, heightText, hoursText } from '@core/format/figures';
 import type { PlannedDay } from '@core/planning/dayPlan';
+import { profileOf } from '@core/profile/profile';
 import { useFollowing } from '@state/follow/follow';
 import { useHeightUnit } from '@state/settings';
 import { Glyph } from '@ui/Glyph';
@@ -12,6 +13,7 @@ import { Tag } from '@ui/Tag';
 import { CORNER, GAP, GUTTER, TOUCH_TARGET, useTrekTheme } from '@ui/theme';
 import { useTone } from '@ui/tone';
 import { FactGrid } from '../FactGrid';
+import { MiniProfile } from '../profile/MiniProfile';
 import { showOnMap } from './showOnMap';
 
 function RiseFlag({ riseText }: { riseText: string }): ReactElement {
@@ -38,13 +40,17 @@ function RiseFlag({ riseText }: { riseText: string }): ReactElement {
 
 interface DayCardProps {
   day: PlannedDay;
+  /** The heights that its profile spans. */
+  spanM: number;
   isLast: boolean;
   /** On a checked route, where the recordings miss this day. */
   isUnchecked: boolean;
 }
 
 export const DayCard = memo(function DayCard(props: DayCardProps): ReactElement {
-  const { day, isLast, isUnchecked } = props;
+  const { day, spanM, isLast, isUnchecked } = props;
+  const { highlight, line } = day;
+  const floorM = profileOf(line).lowM - spanM / 8;
   const { colors } = useTrekTheme();
   const unit = useHeightUnit();
   const isToday = useFollowing(
@@ -72,6 +78,12 @@ export const DayCard = memo(function DayCard(props: DayCardProps): ReactElement 
               Day {day.dayNo} · {night}
             </Text>
             <Text variant="titleMedium">{day.title}</Text>
+            {highlight && (
+              <Text variant="bodyMedium">
+                {highlight.isPass ? 'Over' : 'By way of'} {highlight.name},{' '}
+                {heightText(highlight.heightM, unit)}
+              </Text>
+            )}
           </View>
           <Glyph name="map-outline" color={colors.primary} />
         </View>
@@ -87,6 +99,9 @@ export const DayCard = memo(function DayCard(props: DayCardProps): ReactElement 
           </View>
         )}
         <FactGrid facts={facts} columns={4} isSmall />
+        {line.length > 1 && (
+          <MiniProfile line={line} height={44} floorM={floorM} ceilingM={floorM + spanM * 1.125} />
+        )}
       </Panel>
       {day.steepRiseM !== null && <RiseFlag riseText={heightText(day.steepRiseM, unit)} />}
     </View>

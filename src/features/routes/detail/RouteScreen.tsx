@@ -5,6 +5,7 @@ import type { PackContent } from '@core/pack/content';
 import type { TrekRoute } from '@core/pack/route';
 import { dayPlanOf } from '@core/planning/dayPlan';
 import { furtherFacts, headlineFacts } from '@core/planning/routeFacts';
+import { profileOf } from '@core/profile/profile';
 import { useHeightUnit } from '@state/settings';
 import { ActionButton } from '@ui/ActionButton';
 import { EmptyPrompt } from '@ui/EmptyPrompt';
@@ -26,6 +27,8 @@ function RouteDetail({ route, content }: { route: TrekRoute; content: PackConten
   const days = useMemo(() => dayPlanOf(route, content.days), [route, content]);
   // The day cards start below the fold, so the top of the page does not wait for them.
   const listedDays = useDeferredValue(days, []);
+  const profiles = listedDays.map(({ line }) => profileOf(line));
+  const spanM = Math.max(500, ...profiles.map(({ highM, lowM }) => highM - lowM));
   const missedDays = route.lastCheckedMonth ? route.evidence?.missedDays : undefined;
   const actions = <RouteActions routeId={route.id} />;
   // Pinned, two large buttons would cover a third of the screen.
@@ -52,6 +55,7 @@ function RouteDetail({ route, content }: { route: TrekRoute; content: PackConten
         <DayCard
           key={day.dayNo}
           day={day}
+          spanM={spanM}
           isLast={day.dayNo === days.length}
           isUnchecked={missedDays?.includes(day.dayNo) ?? false}
         />

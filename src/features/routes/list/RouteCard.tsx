@@ -11,8 +11,8 @@ import { Glyph } from '@ui/Glyph';
 import { Panel } from '@ui/Panel';
 import { useTrekTheme } from '@ui/theme';
 import { FactGrid } from '../FactGrid';
+import { MiniProfile } from '../profile/MiniProfile';
 import { RouteTags } from '../RouteTags';
-import { MiniProfile } from './MiniProfile';
 
 interface RouteCardProps {
   route: TrekRoute;
@@ -45,7 +45,7 @@ export const RouteCard = memo(function RouteCard({
       </View>
       <RouteTags route={route} />
       <FactGrid facts={headlineFacts(route, unit)} />
-      <MiniProfile route={route} ceilingM={ceilingM} />
+      <MiniProfile line={route.geometry} height={68} floorM={0} ceilingM={ceilingM} />
     </Panel>
   );
 });

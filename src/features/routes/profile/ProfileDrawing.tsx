@@ -30,20 +30,21 @@ export const ProfileDrawing = memo(function ProfileDrawing(
   return (
     <Svg width={frame.width} height={frame.height}>
       <Axes frame={frame} />
-      {days.map(
-        ({ dayNo, band }) =>
-          band && (
-            <Rect
-              key={dayNo}
-              testID="acclimatisation-band"
-              {...band}
-              y={plot.top}
-              height={plot.bottom - plot.top}
-              fill={colors.secondary}
-              fillOpacity={BAND_OPACITY}
-            />
-          ),
-      )}
+      <G opacity={BAND_OPACITY}>
+        {days.map(
+          ({ dayNo, band }) =>
+            band && (
+              <Rect
+                key={dayNo}
+                testID="acclimatisation-band"
+                {...band}
+                y={plot.top}
+                height={plot.bottom - plot.top}
+                fill={colors.secondary}
+              />
+            ),
+        )}
+      </G>
       <Ridge profile={profile} plot={plot} color={colors.primary} />
       {days.map(({ dayNo, x, y, numberX }) => (
         <G key={dayNo} testID="day-marker">
