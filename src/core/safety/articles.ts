@@ -30,7 +30,7 @@ export const SAFETY_ARTICLES: readonly SafetyArticle[] = [
     id: 'ams',
     title: 'AMS',
     order: 1,
-    summary: 'Acute mountain sickness: a headache, feeling sick, tired or dizzy. Go no higher.',
+    summary: 'Acute mountain sickness: headache with nausea, tiredness or dizziness. Go no higher.',
     bodyMarkdown: `
 > **Unsteady, confused, drowsy or breathless at rest? Descend now.** That is no longer AMS, but HACE or HAPE.
 

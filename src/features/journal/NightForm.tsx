@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { dayText, phoneDay } from '@core/format/calendar';
+import { heightText } from '@core/format/figures';
 import { latestJournalDay, type JournalEntry } from '@core/journal/entry';
 import { deleteNight } from '@state/journal/journal';
 import { DayField } from '@ui/form/DayField';
@@ -20,7 +21,7 @@ export function NightForm({ edited }: { edited: JournalEntry | undefined }): Rea
   const isTonight = date >= phoneDay(now);
   return (
     <RecordForm
-      title={opened ? 'Edit night' : isTonight ? 'Tonight' : 'Earlier night'}
+      title={opened ? 'Edit night' : isTonight ? 'Tonight' : 'Add night'}
       hasUnsavedChanges={isDirty}
       onSave={save}
       removal={
@@ -38,7 +39,7 @@ export function NightForm({ edited }: { edited: JournalEntry | undefined }): Rea
       />
       {opened && !isMovable && (
         <Notice title="This date already has an entry">
-          It is open here, along with anything you typed. To add another night, pick its date.
+          {`It was saved at ${heightText(opened.sleepAltitudeM, 'm')}, and is open here with anything you typed. To add another night, pick its date.`}
         </Notice>
       )}
       <FormText
@@ -47,11 +48,11 @@ export function NightForm({ edited }: { edited: JournalEntry | undefined }): Rea
         label="Line"
         isCounted
         multiline
-        style={styles.line}
+        contentStyle={styles.line}
       />
       <AltitudeField form={form} isNewTonight={isTonight && !opened} />
     </RecordForm>
   );
 }
 
-const styles = StyleSheet.create({ line: { height: 150 } });
+const styles = StyleSheet.create({ line: { minHeight: 130, maxHeight: 170 } });

@@ -16,7 +16,7 @@ export function RiseAdvisory({ rise: { night, previous } }: { rise: FastRise }):
       title={`Sleeping ${gain} higher than on ${dayText(previous.date)}`}
       action={{ label: 'Read the AMS card', onPress: () => router.navigate('/help/ams') }}
     >
-      {`You are at ${height(night.sleepAltitudeM)} on ${dayText(night.date)}. Above ${height(3000)}, gaining more than ${height(500)} a night risks altitude sickness. Go no higher if you have symptoms.`}
+      {`The night of ${dayText(night.date)} is at ${height(night.sleepAltitudeM)}. Above ${height(3000)}, gaining more than ${height(500)} a night risks altitude sickness. Go no higher if you have symptoms.`}
     </Notice>
   );
 }

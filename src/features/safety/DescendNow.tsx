@@ -14,9 +14,10 @@ export function DescendNow(): ReactElement {
   return (
     <View style={[styles.card, { backgroundColor: fill }]}>
       <Text role="heading" variant="headlineSmall" style={{ color: ink }}>
-        Descend now if anyone is
+        Descend now
       </Text>
       <View style={styles.signs}>
+        <Text style={text}>if anyone is:</Text>
         {DESCEND_NOW_SIGNS.map((sign) => (
           <View key={sign} style={styles.sign}>
             <Text aria-hidden style={text}>
@@ -52,7 +53,7 @@ export function DescendNow(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { padding: GUTTER, gap: GAP, borderRadius: CORNER },
-  signs: { gap: 2 },
+  signs: { gap: 2, marginTop: -GAP },
   sign: { flexDirection: 'row', gap: 10 },
   words: { flex: 1 },
   action: { fontFamily: FONT_FAMILIES.bold },

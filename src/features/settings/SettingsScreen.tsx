@@ -4,11 +4,13 @@ import { AnalyticsSection } from './AnalyticsSection';
 import { CreditsSection } from './CreditsSection';
 import { EraseSection } from './EraseSection';
 import { ExportSection } from './ExportSection';
+import { PackSection } from './PackSection';
 import { UnitsSection } from './UnitsSection';
 
 export function SettingsScreen(): ReactElement {
   return (
     <Page title="Settings" kind="stack">
+      <PackSection />
       <UnitsSection />
       <AnalyticsSection />
       <ExportSection />
