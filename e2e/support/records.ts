@@ -45,3 +45,15 @@ export async function eraseAllRecords(page: Page) {
   await button(page, 'Erase').click();
   await expect(page.getByText('Journal and spending erased')).toBeVisible();
 }
+
+/** Call before the first load: runs the SQL in the app's own database, as its tables are made. */
+export function seedDatabase(page: Page, sql: string) {
+  return page.addInitScript((seed) => {
+    const post = Worker.prototype.postMessage;
+    Worker.prototype.postMessage = function (message, ...rest) {
+      if (message?.data?.source?.includes?.('CREATE TABLE expenses'))
+        message.data.source += `;${seed}`;
+      Reflect.apply(post, this, [message, ...rest]);
+    };
+  }, sql);
+}
