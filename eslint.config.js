@@ -29,6 +29,20 @@ const zones = [
     ),
     'Analytics must not be able to see personal data.',
   ),
+  forbid(
+    [
+      ...layers(
+        'features/safety',
+        'core/safety',
+        'state/safety',
+        'state/location',
+        'data/location',
+      ),
+      ...layers('core/trail', 'features/map/stage', 'features/map/sheet'),
+    ],
+    layers('core/analytics', 'data/analytics', 'state/analytics'),
+    'Nothing here may be counted: it would reveal Safety or the position.',
+  ),
 ];
 
 const NETWORK = 'Only src/data/network may use the network.';

@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { gpxOf, pickGpx } from './support/gpx';
+import { cameraOf, renderedFeatures } from './support/map';
 import { button, downloadPack, expectAccessible, shown, skipDownload } from './support/steps';
 
 const MANANG_TO_YAK_KHARKA = [
@@ -7,6 +8,19 @@ const MANANG_TO_YAK_KHARKA = [
   [83.995, 28.69, 3900],
   [83.973, 28.723, 4050],
 ];
+
+test('Acceptance 6: GPX import', async ({ page }) => {
+  await downloadPack(page);
+  await button(page, 'GPX tracks').click();
+  await pickGpx(page, gpxOf('To Yak Kharka', MANANG_TO_YAK_KHARKA));
+  await button(page, 'Save').click();
+  // The haversine sum is 7.596 km.
+  await expect(shown(page, /^7\.6\skm$/)).toHaveCount(1);
+  await expect(shown(page, 'Outside offline map')).toHaveCount(0);
+  await button(page, 'Show on map: To Yak Kharka').click();
+  await expect.poll(async () => (await cameraOf(page)).lat).toBeCloseTo(28.695, 1);
+  await expect.poll(() => renderedFeatures(page, { source: 'tracks' })).not.toHaveLength(0);
+});
 
 test('Acceptance 7: GPX rejection', async ({ page }) => {
   await skipDownload(page);

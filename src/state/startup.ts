@@ -1,5 +1,5 @@
 import { startAnalytics } from './analytics/analytics';
-import { restorePack } from './pack/installed';
+import { restorePack } from './pack/download';
 import { rememberedValuesLoaded } from './remembered';
 import { openStorage } from './storage';
 import { loadTracks } from './tracks/tracks';
@@ -7,8 +7,7 @@ import { loadTracks } from './tracks/tracks';
 /** Starts all that needs the database. Safety does not wait for it. */
 export async function startUp(): Promise<void> {
   await openStorage(async () => {
-    await rememberedValuesLoaded();
-    await restorePack();
+    await Promise.all([restorePack(), rememberedValuesLoaded()]);
     await loadTracks();
     startAnalytics();
   });

@@ -23,5 +23,3 @@ export const useInstalledPack = create<InstalledState>(() => ({
   pack: null,
   content: null,
 }));
-
-export { restorePack } from './download';
