@@ -1,10 +1,11 @@
 // Peaks, lakes, lesser places and landmarks: whatever is lettered on the map but is no POI.
 
-import { extentOf, liesWithin, type LonLat } from '@core/geo/coordinates';
+import { liesWithin, type LonLat } from '@core/geo/coordinates';
 import { metresBetween } from '@core/geo/distance';
 import { drawableName } from '@core/map/lettering';
 import { TILE_ZOOMS, type LandmarkKind } from '@core/map/tileSchema';
 import type { PackContent } from '@core/pack/content';
+import { centreOf, taggedHeight } from '../pois/mapped';
 import { nameSkeleton } from '../pois/names';
 import { indexByPlace } from '../pois/nearby';
 import type { PublishedPoint } from '../region';
@@ -12,11 +13,6 @@ import type { OsmData, OsmPoint, Tags } from '../sources/model';
 import { heightLabels, labelOf, zoomToSpan, type MapFeature, type MapFeatures } from './features';
 import { coverKindOf, sizeOf } from './groundFeatures';
 import { pointShape } from './shapes';
-const taggedHeight = (ele = '') => Number(ele) || undefined;
-const centreOf = (r: LonLat[]): LonLat => {
-  const e = extentOf(r);
-  return [(e[0] + e[2]) / 2, (e[1] + e[3]) / 2];
-};
 
 const SAME_PEAK_M = 300;
 const SAME_NAME_M = 2000;
