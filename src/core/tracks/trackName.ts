@@ -1,4 +1,5 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import { characterCount } from '../input/characters';
 
 const LONGEST_NAME = 80;
 
@@ -9,7 +10,7 @@ export function suggestedName(nameInFile: string | null, fileName: string): stri
 }
 
 export function trackNameProblem(name: string): string | undefined {
-  const length = [...splitGraphemes(name.trim())].length;
+  const length = characterCount(name);
   if (length === 0) return 'Give the track a name';
   return length > LONGEST_NAME ? `Use at most ${LONGEST_NAME} characters` : undefined;
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import type { Feature, FeatureCollection, MultiLineString } from 'geojson';
 import { create } from 'zustand';
 import type { ImportedGpx } from '@core/gpx/importGpx';
+import { tidyText } from '@core/input/characters';
 import type { SavedTrack } from '@core/tracks/storedTrack';
 import { appDatabase } from '@data/db/open';
 import {
@@ -52,12 +53,12 @@ export async function loadTracks(): Promise<void> {
 }
 
 export async function saveTrack(name: string, gpx: ImportedGpx): Promise<void> {
-  await insertTrack(await appDatabase(), randomUUID(), name.trim(), gpx);
+  await insertTrack(await appDatabase(), randomUUID(), tidyText(name), gpx);
   await loadTracks();
 }
 
 export async function renameTrack(id: string, name: string): Promise<void> {
-  await updateTrackName(await appDatabase(), id, name.trim());
+  await updateTrackName(await appDatabase(), id, tidyText(name));
   await loadTracks();
 }
 
