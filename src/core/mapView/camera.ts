@@ -24,6 +24,7 @@ const VALLEY_ZOOM = 12;
 const WALKING_ZOOM = 14;
 const WORLD_DP = 512;
 const MARGIN_DP = 28;
+const FOOTER_DP = 32;
 const BUTTON_COLUMN_DP = 44;
 
 const clamp = (value: number, low: number, high: number): number =>
@@ -67,22 +68,41 @@ function centredOn(place: LonLat, camera: MapCamera, window: MapWindow): MapCame
   return placing(place, [0, (window.top - window.bottom) / 2], camera.zoom, camera.bearing);
 }
 
-/** Shows all of an extent in the uncovered part of the map, north up. */
-export function framing([west, south, east, north]: Extent, window: MapWindow): MapCamera {
+/** The middle of an extent, and the zooms at which it is as wide and as tall as given. */
+function measured(
+  [west, south, east, north]: Extent,
+  width: number,
+  height: number,
+): { middle: LonLat; zooms: number[] } {
   const [left, top] = toWorld([west, north]);
   const [right, bottom] = toWorld([east, south]);
+  return {
+    middle: toLonLat([(left + right) / 2, (top + bottom) / 2]),
+    zooms: [width / (right - left), height / (bottom - top)].map((size) =>
+      Math.log2(size / WORLD_DP),
+    ),
+  };
+}
+
+/** Shows all of an extent in the uncovered part of the map, north up. */
+function framing(extent: Extent, window: MapWindow): MapCamera {
   const width = window.width - 2 * MARGIN_DP - BUTTON_COLUMN_DP;
   const height = Math.max(80, window.height - window.top - window.bottom - 2 * MARGIN_DP);
-  const size = Math.min(width / (right - left), height / (bottom - top));
-  const zoom = clamp(Math.log2(size / WORLD_DP), MAP_ZOOMS.min, WALKING_ZOOM);
-  const middle = toLonLat([(left + right) / 2, (top + bottom) / 2]);
+  const { middle, zooms } = measured(extent, width, height);
+  const zoom = clamp(Math.min(...zooms), MAP_ZOOMS.min, WALKING_ZOOM);
   return placing(middle, [-BUTTON_COLUMN_DP / 2, (window.top - window.bottom) / 2], zoom, 0);
+}
+
+/** The first view: the heart of the region, filling the screen. */
+export function filling(region: Extent, window: MapWindow): MapCamera {
+  const { middle, zooms } = measured(region, window.width, window.height);
+  return { center: middle, zoom: Math.max(...zooms), bearing: 0 };
 }
 
 /** Slides the map up just enough to lift a place clear of the bottom card. Null if it is clear. */
 function uncovering(place: LonLat, camera: MapCamera, window: MapWindow): MapCamera | null {
   const [x, y] = screenOffset(place, camera);
-  const lowest = window.height / 2 - window.bottom - MARGIN_DP;
+  const lowest = window.height / 2 - window.bottom - FOOTER_DP - MARGIN_DP;
   return y > lowest + 1 ? placing(place, [x, lowest], camera.zoom, camera.bearing) : null;
 }
 

@@ -2,7 +2,7 @@ import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 import fc from 'fast-check';
 import { metresBetween } from '../geo/distance';
 import { MAP_ZOOMS } from '../map/style';
-import { cameraFor, confined, screenOffset } from './camera';
+import { cameraFor, confined, filling, screenOffset } from './camera';
 import { mapScale } from './scale';
 import { accuracyShape, lineShape, NO_SHAPES, pointShape } from './shapes';
 import { routeView, trackView } from './subject';
@@ -41,6 +41,13 @@ describe('the camera', () => {
     fc.assert(fc.property(inRegion, inRegion, isClear), { seed: 1, examples: [[MANANG, MANANG]] });
   });
 
+  test('opens with the region filling the screen from top to bottom', () => {
+    const camera = filling(REGION, WINDOW);
+    expect(onScreen([83.3, 29], camera).x).toBeLessThan(0);
+    expect(onScreen([83.3, 29], camera).y).toBeCloseTo(0);
+    expect(onScreen([84.7, 28.1], camera).y).toBeCloseTo(WINDOW.height);
+  });
+
   test('frames only the part of a track that is in the region', () => {
     const whole = aimAt({ kind: 'extent', extent: [84.5, 27, 87, 28.3] });
     expect(whole).toEqual(aimAt({ kind: 'extent', extent: [84.5, 28.1, 84.7, 28.3] }));
@@ -71,7 +78,7 @@ describe('the camera', () => {
     const low = [84, 28.2];
     const lifted = aimAt({ kind: 'tapped', place: low });
     expect(onScreen(low, NOW).y).toBeGreaterThan(540);
-    expect(onScreen(low, lifted).y).toBeCloseTo(512);
+    expect(onScreen(low, lifted).y).toBeCloseTo(480);
     expect(aimAt({ kind: 'tapped', place: low }, lifted)).toBeNull();
   });
 

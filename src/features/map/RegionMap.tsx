@@ -39,7 +39,7 @@ export function RegionMap({ pack, width, height }: RegionMapProps): ReactElement
   const attention = useMapAttention(position.fix, subject?.extent);
   const shapes = useMapShapes(position, subject, attention.poi);
   const shown = useMapLayers();
-  const { key, setup, phase, onPhase, retry } = useCanvasSetup(pack, window);
+  const { key, setup, phase, hasSettled, onPhase, retry } = useCanvasSetup(pack, window);
   const canMove = useIsFocused() && (phase === 'loaded' || phase === 'drawn');
   const aim = canMove ? attention.aim : null;
   const { canvas, turnNorth, ...moves } = useCameraDriver(aim, window, region.bounds, setup.camera);
@@ -93,7 +93,7 @@ export function RegionMap({ pack, width, height }: RegionMapProps): ReactElement
         region={region}
         fix={position.fix}
         attention={attention}
-        isMapSettled={phase === 'drawn' || phase === 'failed'}
+        isMapSettled={hasSettled}
         onHeight={setCardHeight}
       />
     </>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { confined, framing, type MapWindow } from '@core/mapView/camera';
+import { confined, filling, type MapWindow } from '@core/mapView/camera';
 import { useMapView } from '@state/mapView';
 import type { InstalledPack } from '@state/pack/installed';
 import { useHeightUnit } from '@state/settings';
@@ -13,26 +13,38 @@ interface CanvasLife {
   phase: CanvasPhase;
 }
 
+interface CanvasControl extends CanvasLife {
+  /** Whether any canvas has yet been drawn, or has failed. */
+  hasSettled: boolean;
+  onPhase: (phase: CanvasPhase) => void;
+  retry: () => void;
+}
+
 /** A new pack, theme or unit needs a new style, and so a new canvas, which opens where the old was. */
 export function useCanvasSetup(
   { archives, region: { bounds } }: InstalledPack,
   window: MapWindow,
-): CanvasLife & { onPhase: (phase: CanvasPhase) => void; retry: () => void } {
+): CanvasControl {
   const isDark = useTrekTheme().dark;
   const unit = useHeightUnit();
   const [attempt, setAttempt] = useState(0);
   const key = [archives.map, isDark, unit, attempt].join();
 
   function begin(): CanvasLife {
-    const camera = confined(useMapView.getState().camera ?? framing(bounds, window), bounds);
+    const camera = confined(useMapView.getState().camera ?? filling(bounds, window), bounds);
     return { key, setup: { archives, region: bounds, isDark, unit, camera }, phase: 'loading' };
   }
 
+  const [hasSettled, setSettled] = useState(false);
   const [life, setLife] = useState(begin);
   if (life.key !== key) setLife(begin());
   return {
     ...life,
-    onPhase: (phase) => setLife((now) => (now.key === life.key ? { ...now, phase } : now)),
+    hasSettled,
+    onPhase(phase) {
+      setLife((now) => (now.key === life.key ? { ...now, phase } : now));
+      if (phase === 'drawn' || phase === 'failed') setSettled(true);
+    },
     retry: () => setAttempt(attempt + 1),
   };
 }
