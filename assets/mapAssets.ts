@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- Metro bundles assets through require. */
 // Drawn by scripts/drawGlyphs.ts and scripts/drawMapIcons.ts.
 import type { MapIconName } from '@core/map/icons';
 import { GLYPH_RANGE, MAP_FONTS } from '@core/map/lettering';

@@ -31,10 +31,13 @@ interface TileFeature {
   paths: Path[];
 }
 
-function pointsOf(path: Path): { x: number; y: number }[] {
-  const points = [];
+type Ring = ReturnType<VectorTileFeatureLike['loadGeometry']>[number];
+
+/** vt-pbf asks for its own class of point, and reads only x and y. */
+function pointsOf(path: Path): Ring {
+  const points: { x: number; y: number }[] = [];
   for (let i = 0; i < path.length; i += 2) points.push({ x: path[i]!, y: path[i + 1]! });
-  return points;
+  return points as Ring;
 }
 
 function encodeLayer(name: string, extent: number, features: TileFeature[]): Uint8Array {
@@ -44,9 +47,9 @@ function encodeLayer(name: string, extent: number, features: TileFeature[]): Uin
       id: undefined,
       type: GEOMETRY_TYPES[source.shape.kind],
       extent,
-      properties: source.properties,
+      properties: source.properties as VectorTileFeatureLike['properties'],
       loadGeometry: () => paths.map(pointsOf),
-    } as VectorTileFeatureLike;
+    };
   };
   return fromVectorTileJs({
     layers: { [name]: { version: 2, name, extent, length: features.length, feature } },

@@ -88,7 +88,7 @@ export function peakLayer(look: MapLook): LayerSpecification {
       ],
       'text-font': [MAP_FONTS.italic],
       'text-size': byZoom([7, 10], [13, 13]),
-      'text-variable-anchor': ['top', 'bottom'],
+      'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
       'text-radial-offset': 0.6,
       'text-line-height': 1.1,
     },

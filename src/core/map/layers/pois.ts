@@ -125,7 +125,10 @@ export function villageLayers(id: 'stop' | 'village', look: MapLook): SymbolLaye
       id: `${id}-far`,
       ...common,
       maxzoom: NEAR_ZOOM,
-      layout: { ...layout, 'text-variable-anchor': ['left', 'right', 'top', 'bottom'] },
+      layout: {
+        ...layout,
+        'text-variable-anchor': ['left', 'right', 'top', 'bottom', 'top-right', 'top-left'],
+      },
     },
     {
       id,
@@ -155,8 +158,9 @@ export function passLayer(id: 'pass' | 'side-pass', look: MapLook): SymbolLayerS
       'text-field': nameOverHeight(look),
       'text-font': [MAP_FONTS.bold],
       'text-size': byZoom([7, 11.5], [13, 15]),
-      'text-variable-anchor': ['bottom', 'top', 'left', 'right'],
-      'text-radial-offset': byZoom([7, 0.9], [12, 1.25]),
+      'text-variable-anchor': ['bottom-left', 'top', 'bottom', 'right'],
+      'text-justify': 'auto',
+      'text-radial-offset': byZoom([7, 0.7], [12, 1.1]),
       'text-line-height': 1.1,
     },
     paint: inked(palette.passText, palette),
