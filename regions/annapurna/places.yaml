@@ -14,6 +14,7 @@ Jagat: { at: [84.4065, 28.41303], aboutM: 1290 }
 Chamje: { at: [84.38914, 28.43786], aboutM: 1380 }
 Sattale: { at: [84.37839, 28.44615], aboutM: 1500 }
 Tal: { at: [84.37373, 28.46862], aboutM: 1680 }
+Khorte: { at: [84.36125, 28.4993], aboutM: 1820 }
 Karte: { at: [84.35904, 28.50626], aboutM: 1830 }
 Dharapani: { at: [84.35839, 28.51901], aboutM: 1890 }
 Bagarchhap: { at: [84.3396, 28.5335], aboutM: 2090 }
@@ -37,7 +38,8 @@ Manang: { at: [84.02312, 28.66612], aboutM: 3550 }
 Gunsang: { at: [83.99872, 28.68453], aboutM: 3920 }
 Yak Kharka: { at: [83.97385, 28.72277], aboutM: 4030 }
 Letdar: { at: [83.97312, 28.73905], aboutM: 4220 }
-Thorong Phedi: { at: [83.97303, 28.77693], aboutM: 4530 }
+# On the through path: the lodges' own path is mapped as a dead end.
+Thorong Phedi: { at: [83.97247, 28.77689], aboutM: 4530 }
 Thorong High Camp: { at: [83.9675, 28.78293], aboutM: 4880 }
 Thorong La: { at: [83.9388, 28.7935], aboutM: 5416, kind: pass }
 Chabarbu: { at: [83.89356, 28.81253], aboutM: 4200 }

@@ -87,9 +87,12 @@ export function walkedAlong(line: LinePoint[], trek: Fix[]): Walked | undefined 
   const spans = visitsTo(line[0]!, trek)
     .flatMap((start) => ends.filter((end) => end > start).map((end) => trek.slice(start, end + 1)))
     .sort((a, b) => a.length - b.length);
-  const shared = spans.find((fixes) => {
+  let best: { fixes: Fix[]; share: number } | undefined;
+  for (const fixes of spans) {
     const points = fixes.map(({ point }) => point);
-    return shareNear(line, points) >= SAME_WAY.share && shareNear(points, line) >= SAME_WAY.share;
-  });
-  return shared && measure(shared);
+    const share = Math.min(shareNear(line, points), shareNear(points, line));
+    // A longer span has to fit clearly better: it may hold a summit that the shorter one skips.
+    if (share >= (best ? best.share + 0.01 : SAME_WAY.share)) best = { fixes, share };
+  }
+  return best && measure(best.fixes);
 }

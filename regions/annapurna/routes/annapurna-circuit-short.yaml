@@ -4,7 +4,8 @@ summary: >-
   at Ngawal and a rest at Manang make up for the quick start.
 start: Dharapani
 days:
-  - { to: Chame, via: [Bagarchhap, Danagyu, Timang, Thanchowk, Koto] }
+  - to: Chame # The two positions keep to the road, as the 2024 walk did.
+    via: [[84.34617, 28.5321], Bagarchhap, Danagyu, Timang, Thanchowk, [84.27894, 28.55095], Koto]
   - { to: Upper Pisang, via: [Thaleku, Bhratang, Dhikur Pokhari] }
   - { to: Ngawal, via: [Ghyaru] }
   - { to: Manang, via: [Mungji, Bhraga] }

@@ -6,12 +6,14 @@ start: Besisahar
 days:
   - { to: Bahundanda, via: [Bhulbhule, Ngadi, Lampata] }
   - { to: Chamje, via: [Ghermu, Syange, Jagat] }
-  - { to: Dharapani, via: [Sattale, Tal, Karte] }
-  - { to: Chame, via: [Bagarchhap, Danagyu, Timang, Thanchowk, Koto] }
+  - { to: Dharapani, via: [Sattale, Tal, Khorte, Karte] }
+  - to: Chame # The two positions keep to the road, as the 2024 walk did.
+    via: [[84.34617, 28.5321], Bagarchhap, Danagyu, Timang, Thanchowk, [84.27894, 28.55095], Koto]
   - { to: Upper Pisang, via: [Thaleku, Bhratang, Dhikur Pokhari] }
   - { to: Manang, via: [Ghyaru, Ngawal, Mungji, Bhraga] }
   - rest
-  - { dayWalk: [Bhraga, Ice Lake, Bhraga] }
+  # The position keeps to the path through old Bhraga, as the 2024 walk did.
+  - { dayWalk: [Bhraga, [84.04412, 28.65992], Ice Lake, [84.04412, 28.65992], Bhraga] }
   - { to: Shree Kharka, via: [Khangsar] }
   - { to: Tilicho Base Camp }
   - { to: Shree Kharka, via: [Tilicho Lake Viewpoint, Tilicho Base Camp] }

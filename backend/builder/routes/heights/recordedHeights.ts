@@ -9,6 +9,8 @@ const SHORT_GAP_M = 400;
 const JUMP_COST_M = 20;
 /** Enough to iron out a fix matched to the wrong leg of a switchback, and no more. */
 const MATCH_ERROR_M = 1;
+/** Farther aside than GPS and the map can explain, a recording is on another part of the slope. */
+const ASIDE = { freeM: 15, errorPerMetre: 0.15 };
 const WANDER_M = 10;
 
 export interface Station {
@@ -42,6 +44,7 @@ interface Lift {
   alongM: number;
   /** The recorded height less the terrain's. */
   metres: number;
+  asideM?: number;
 }
 
 /** Altimeters disagree by tens of metres, so a change of recording must not count as a climb. */
@@ -55,13 +58,13 @@ function liftsOf(
   let offsetM = 0;
   follow(stations, prints).forEach((print, index) => {
     if (!print) return;
-    const { alongM } = stations[index]!;
+    const { at, alongM } = stations[index]!;
     const rawM = print.heightM! - terrainM[index]!;
     const last = lifts.at(-1);
     if (last && previous?.segment !== print.segment) {
       offsetM = alongM - last.alongM < SHORT_GAP_M ? last.metres - rawM : 0;
     }
-    lifts.push({ index, alongM, metres: rawM + offsetM });
+    lifts.push({ index, alongM, metres: rawM + offsetM, asideM: metresApart(at, print.at) });
     previous = print;
   });
   return lifts;
@@ -99,7 +102,8 @@ export function reshapeByRecordings(
     if (index > knots[next]!.index) next++;
     const liftM = between(knots[next - 1]!, knots[next]!, alongM);
     const driftM = between(knots[0]!, knots.at(-1)!, alongM);
-    const errorM = index === 0 || index === end ? 0 : MATCH_ERROR_M;
+    const asideM = Math.max(0, (knots[next]!.asideM ?? 0) - ASIDE.freeM);
+    const errorM = index === 0 || index === end ? 0 : MATCH_ERROR_M + asideM * ASIDE.errorPerMetre;
     return { alongM, heightM: terrainM[index]! + liftM - driftM, errorM };
   });
   return smoothHeights(readings, WANDER_M);

@@ -7,15 +7,13 @@ import type { TracePoint } from '../line/traceDay';
 import type { Footprint, FootprintIndex } from '../recordings';
 import { reshapeByRecordings, type Station } from './recordedHeights';
 import { RiverHumps } from './riverHumps';
-import { smoothHeights, type Reading } from './smooth';
-import { terrainReading } from './terrainReading';
+import type { Reading } from './smooth';
+import { terrainProfile, terrainReading } from './terrain';
 
 const PUBLISHED_REACH_M = 100;
 /** This close to a published pass or summit, nothing on the line is higher. */
 const CREST_M = 300;
 const ALTIMETER_ERROR_M = 25;
-/** How much a path's height is expected to change over 100 m. */
-const WANDER_M = 24;
 const RECORDING_REACH_M = { least: 30, most: 60 };
 
 /** Works out heights along a line from published figures, recordings and terrain. */
@@ -72,7 +70,7 @@ export class HeightSurvey {
         ? { alongM, heightM: this.spotHeight(at), errorM: 0 }
         : { alongM, ...this.terrainAt(at) },
     );
-    return reshapeByRecordings(stations, smoothHeights(readings, WANDER_M), this.prints);
+    return reshapeByRecordings(stations, terrainProfile(readings), this.prints);
   }
 
   /** The line is cut at passes and viewpoints, which smoothing would otherwise round off. */

@@ -6,8 +6,8 @@ import type { Step, TrailNetwork } from './network';
 
 const FARTHEST_FROM_PATH_M = 250;
 /** A way round that is this much longer than the straight line means a gap in the map. */
-const LONGEST_DETOUR = { times: 5, plusM: 3000 };
-/** Going this far aside and back to touch a village's map label is no part of the walk. */
+const LONGEST_DETOUR = { times: 3, plusM: 1000 };
+/** Going up to this far aside and back to touch a village's map label is no part of the walk. */
 const LONGEST_SPUR_M = 300;
 /** Heights are worked out at this spacing or finer. */
 const SPACING_M = 20;
@@ -22,6 +22,8 @@ export interface TracePoint {
 type Visit = Step & { place?: Place };
 
 const labelOf = ({ name, at }: Waypoint): string => name ?? `[${at.join(', ')}]`;
+const placeOf = (point: Waypoint): Place | undefined =>
+  point.name === undefined ? undefined : point;
 
 function nodeOf(network: TrailNetwork, waypoint: Waypoint, where: string): number {
   const node = network.nodeNear(waypoint.at, FARTHEST_FROM_PATH_M);
@@ -31,19 +33,54 @@ function nodeOf(network: TrailNetwork, waypoint: Waypoint, where: string): numbe
   );
 }
 
-/** How many steps `leg` walks straight back along the end of `walked`, if that is a mere spur. */
-function spurSteps(network: TrailNetwork, walked: Visit[], leg: Step[]): number {
-  const end = walked.length - 1;
-  if (end < 1 || (walked[end]!.place?.kind ?? 'village') !== 'village') return 0;
-  let count = 0;
+/** How far `leg` goes straight back along the end of `walked`, short of any named place. */
+function retraced(
+  network: TrailNetwork,
+  walked: Visit[],
+  leg: Step[],
+): { steps: number; metres: number } {
+  let steps = 0;
   let metres = 0;
-  while (count < leg.length - 1 && leg[count]!.node === walked[end - count - 1]?.node) {
-    const [outer, inner] = [walked[end - count]!, walked[end - count - 1]!];
-    if (inner.place) return 0;
+  for (; steps < leg.length - 1; steps++) {
+    const [outer, inner] = [walked.at(-1 - steps)!, walked.at(-2 - steps)];
+    if (inner?.node !== leg[steps]!.node || inner.place) break;
     metres += metresApart(network.positions[outer.node]!, network.positions[inner.node]!);
-    count++;
   }
-  return metres <= LONGEST_SPUR_M ? count : 0;
+  return { steps, metres };
+}
+
+function visitsThrough(
+  network: TrailNetwork,
+  [start, ...rest]: readonly Waypoint[],
+  where: string,
+): Visit[] {
+  let from = start!;
+  const walked: Visit[] = [
+    { node: nodeOf(network, from, where), isRoad: false, place: placeOf(from) },
+  ];
+  for (const to of rest) {
+    const limit = metresApart(from.at, to.at) * LONGEST_DETOUR.times + LONGEST_DETOUR.plusM;
+    const leg = network.stepsBetween(walked.at(-1)!.node, nodeOf(network, to, where), limit);
+    const names = `${labelOf(from)} and ${labelOf(to)}`;
+    if (!leg)
+      throw new Refusal(`${where}: no mapped path connects ${names} without a long detour.`);
+    if (leg.length === 0) throw new Refusal(`${where}: ${names} are the same spot on the path.`);
+
+    const place = placeOf(from);
+    const spur = retraced(network, walked, leg);
+    if (!place && spur.metres > LONGEST_SPUR_M) {
+      throw new Refusal(`${where}: ${labelOf(from)} is up a dead end. Move it, or name the place.`);
+    }
+    const isCut = spur.metres <= LONGEST_SPUR_M && (!place || place.kind === 'village');
+    if (isCut) {
+      walked.length -= spur.steps;
+      walked.at(-1)!.place = place;
+    }
+    walked.push(...leg.slice(isCut ? spur.steps : 0));
+    walked.at(-1)!.place = placeOf(to);
+    from = to;
+  }
+  return walked;
 }
 
 /** A day's line over the network, through each waypoint in turn. `where` names the day in errors. */
@@ -52,25 +89,7 @@ export function traceDay(
   waypoints: readonly Waypoint[],
   where: string,
 ): TracePoint[] {
-  const walked: Visit[] = [];
-  waypoints.forEach((to, index) => {
-    const node = nodeOf(network, to, where);
-    const from = waypoints[index - 1];
-    if (from) {
-      const limit = metresApart(from.at, to.at) * LONGEST_DETOUR.times + LONGEST_DETOUR.plusM;
-      const leg = network.stepsBetween(walked.at(-1)!.node, node, limit);
-      const names = `${labelOf(from)} and ${labelOf(to)}`;
-      if (!leg) throw new Refusal(`${where}: no mapped path connects ${names}.`);
-      if (leg.length === 0) throw new Refusal(`${where}: ${names} are the same spot on the path.`);
-      const spur = spurSteps(network, walked, leg);
-      const { place } = walked.at(-1)!;
-      walked.length -= spur;
-      walked.at(-1)!.place = place;
-      walked.push(...leg.slice(spur));
-    } else walked.push({ node, isRoad: false });
-    if (to.name !== undefined) walked.at(-1)!.place = to;
-  });
-
+  const walked = visitsThrough(network, waypoints, where);
   return walked.flatMap(({ node, isRoad, place }, index): TracePoint[] => {
     const at = network.positions[node]!;
     const previous = network.positions[walked[index - 1]?.node ?? node]!;

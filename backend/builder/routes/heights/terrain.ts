@@ -2,7 +2,7 @@ import type { LonLat } from '@core/geo/coordinates';
 import type { Relief } from '../../sources/model';
 import { moved } from '../line/geometry';
 import type { RiverHumps } from './riverHumps';
-import type { Reading } from './smooth';
+import { smoothHeights, type Reading } from './smooth';
 
 // docs/routes.md says how these were fitted.
 /** A cell is an average, which lowers ridges and fills valleys. This share of that is undone. */
@@ -13,6 +13,8 @@ const ERROR_PER_METRE_OF_FALL = 0.1;
 const HUMP_REACH_CELLS = 2.5;
 /** A path beside a river shares about this much of the river's hump. */
 const HUMP_SHARE = 0.5;
+/** How much a path's height is expected to change over 100 m, in outline and in detail. */
+const WANDER_M = { outline: 10, detail: 30 };
 
 const COMPASS = Array.from({ length: 8 }, (_, point) => (point * Math.PI) / 4);
 
@@ -34,4 +36,17 @@ export function terrainReading(
     heightM: centreM + SHARPENING * (centreM - aroundM) - HUMP_SHARE * humpM,
     errorM: FLAT_ERROR_M + ERROR_PER_METRE_OF_FALL * fallPerCellM + humpM,
   };
+}
+
+/**
+ * A path under a cliff reads as the cliff's top, while nothing makes one read as low. So a reading
+ * that stands above the profile's outline is doubted by as much.
+ */
+export function terrainProfile(readings: readonly Reading[]): number[] {
+  const outline = smoothHeights(readings, WANDER_M.outline);
+  const doubted = readings.map((reading, index) => ({
+    ...reading,
+    errorM: reading.errorM + Math.max(0, reading.heightM - outline[index]!),
+  }));
+  return smoothHeights(doubted, WANDER_M.detail);
 }
