@@ -8,7 +8,7 @@ import { runExpo } from '../backend/preview/webApp';
 
 const OUT_DIR = join(PROJECT_ROOT, 'build', 'phone');
 const NOT_FOR_PHONES =
-  /^\/(backend|test|e2e|bench|scripts)\/|^\/(src|app)\/.*\.(web|test)\.|node_modules\/(maplibre-gl|pmtiles|react-dom|react-native-web|fastify|better-sqlite3)\//;
+  /^\/(backend|test|e2e|bench|scripts)\/|^\/(src|app)\/.*\.(web|test)\.|node_modules\/(maplibre-gl|react-dom|react-native-web|fastify|better-sqlite3)\//;
 
 // The Hermes compiler has no Linux build for Arm.
 const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
