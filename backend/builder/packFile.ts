@@ -57,10 +57,17 @@ export function zipPack(content: PackContent, tiles: PackTiles): Uint8Array {
   );
 }
 
-export function describePack(zip: Uint8Array, version: number): PackManifest {
+/** At least a hundred blocks where the size allows, so that the bar moves by single percents. */
+function blockBytesFor(zip: Uint8Array): number {
+  return 2 ** Math.min(16, Math.max(10, Math.floor(Math.log2(zip.length / 100))));
+}
+
+export function describePack(
+  zip: Uint8Array,
+  version: number,
+  blockBytes = blockBytesFor(zip),
+): PackManifest {
   const checksum = sha256(zip);
-  // At least a hundred blocks where the size allows, so that the bar moves by single percents.
-  const blockBytes = 2 ** Math.min(16, Math.max(10, Math.floor(Math.log2(zip.length / 100))));
   return {
     format: PACK_FORMAT,
     version,

@@ -14,8 +14,8 @@ export interface Claim {
 
 /** Knows which blocks of a pack are on disk with the right hash, and writes no others. */
 export class BlockLedger {
-  /** Rises with every byte worth having, even where it completes no block. */
-  usefulBytes = 0;
+  /** The most ever held, begun blocks included. Fetching a bad block again does not raise it. */
+  mostHeldBytes = 0;
   private readonly zip: SplitZip;
   private kept = new Set<number>();
   private readonly claimed = new Set<number>();
@@ -39,6 +39,11 @@ export class BlockLedger {
     return this.kept.size * blockBytes - unused;
   }
 
+  /** Where the last kept block ends. Gaps before it already take up room on some file systems. */
+  get reachedBytes(): number {
+    return this.startOf(Math.max(-1, ...this.kept) + 1);
+  }
+
   /** Hashes what is on disk, which is the only record of progress. */
   async scan(): Promise<void> {
     const { blockBytes, blocks } = this.pack.manifest;
@@ -59,6 +64,7 @@ export class BlockLedger {
       await pace();
     }
     this.kept = kept;
+    this.mostHeldBytes = this.keptBytes;
   }
 
   /** The earliest bytes still to ask for, about `wantedBytes` of them. */
@@ -105,11 +111,11 @@ export class BlockLedger {
         this.kept.add(block);
       } else {
         isSound = false;
-        continue;
       }
-      this.usefulBytes += bytes.length - before.length;
       await pace();
     }
+    const begunBytes = [...this.begun.values()].reduce((sum, { length }) => sum + length, 0);
+    this.mostHeldBytes = Math.max(this.mostHeldBytes, this.keptBytes + begunBytes);
     return isSound;
   }
 

@@ -39,8 +39,9 @@ export class LinkGauge {
     this.samples = [];
   }
 
+  /** Rises only slowly: a long wait is mostly the time spent queued behind our other request. */
   noteDelay(ms: number): void {
-    this.delayMs = this.delayMs ? (this.delayMs + ms) / 2 : ms;
+    this.delayMs = this.delayMs ? Math.min(ms, this.delayMs * 1.05) : ms;
   }
 
   noteBytes(count: number): void {

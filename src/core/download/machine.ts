@@ -98,7 +98,9 @@ export class PackMachine {
     if (this.network === 'none') return { kind: 'offline' };
     try {
       this.offered = await fetchManifest(this.ports.host);
-      this.show(this.activity);
+      const { state, retryAtMs } = this.activity;
+      const isSpent = state === 'failed' && !retryAtMs && !this.shelf.incoming;
+      this.show(isSpent ? {} : this.activity);
       return null;
     } catch (error) {
       return problemOf(error);
@@ -124,7 +126,7 @@ export class PackMachine {
     let fruitlessTries = 0;
     let doubtsManifest = false;
     while (this.isWanted && !signal.aborted) {
-      const before = this.shelf.incoming?.usefulBytes ?? 0;
+      const before = this.shelf.incoming?.mostHeldBytes ?? 0;
       try {
         await this.attempt(signal, doubtsManifest);
         this.isWanted = false;
@@ -134,8 +136,10 @@ export class PackMachine {
         if (problem.kind === 'mobileData') return this.show({ state: 'paused', problem });
         if (!mayPass(problem)) throw error;
         if (signal.aborted) return;
-        fruitlessTries = (this.shelf.incoming?.usefulBytes ?? 0) > before ? 0 : fruitlessTries + 1;
-        doubtsManifest = problem.kind === 'missing' || problem.kind === 'garbled';
+        fruitlessTries =
+          (this.shelf.incoming?.mostHeldBytes ?? 0) > before ? 0 : fruitlessTries + 1;
+        doubtsManifest =
+          problem.kind === 'missing' || (problem.kind === 'garbled' && fruitlessTries > 2);
         const waitMs = waitAfter(problem, fruitlessTries);
         if (waitMs === null) return this.show({ state: 'failed', problem });
         if (waitMs === 0) continue;
@@ -177,10 +181,10 @@ export class PackMachine {
   }
 
   private async fetchRest(ledger: BlockLedger, signal: AbortSignal): Promise<void> {
-    await this.shelf.requireSpace(ledger.pack.manifest, ledger.keptBytes);
-    const before = ledger.usefulBytes;
+    await this.shelf.requireSpace(ledger.pack.manifest, ledger.reachedBytes);
+    const before = ledger.mostHeldBytes;
     const onProgress = (): void => {
-      if (this.activity.retryAtMs && ledger.usefulBytes === before) return;
+      if (this.activity.retryAtMs && ledger.mostHeldBytes === before) return;
       if (Math.abs(Date.now() - this.shownAtMs) < PROGRESS_EVERY_MS) return;
       this.show({ state: 'downloading' });
     };

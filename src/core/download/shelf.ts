@@ -51,7 +51,7 @@ export class PackShelf {
     const name = `${manifest.checksum.slice(0, 12)}-${Date.now().toString(36)}`;
     const ledger = new BlockLedger(this.ports, { folder: mendable?.folder ?? name, manifest });
     if (mendable) await ledger.scan();
-    await this.requireSpace(manifest, mendable ? ledger.keptBytes : null);
+    await this.requireSpace(manifest, mendable ? ledger.reachedBytes : null);
     await this.ports.records.saveIncoming(ledger.pack);
     this.incoming = ledger;
     return ledger;
@@ -87,20 +87,20 @@ export class PackShelf {
   }
 
   async discardIncoming(): Promise<void> {
-    if (this.incoming) {
-      // The files go first: on a full disk, SQLite needs their room even to delete a row.
-      this.incoming = null;
-      await this.sweep();
-      await this.ports.records.dropIncoming();
-    }
-    await this.sweep();
+    this.incoming = null;
+    await this.dropWithFiles(() => this.ports.records.dropIncoming());
   }
 
   async uninstall(): Promise<void> {
     this.installed = this.damaged = null;
     this.onInstalled(null, null);
+    await this.dropWithFiles(() => this.ports.records.dropInstalled());
+  }
+
+  /** The record goes first, unless the disk is so full that SQLite needs the files' room for it. */
+  private async dropWithFiles(dropRecord: () => Promise<void>): Promise<void> {
+    await dropRecord().catch(() => this.sweep().then(dropRecord));
     await this.sweep();
-    await this.ports.records.dropInstalled();
   }
 
   /** Every block is hashed first, because one bad tile can abort the phone's map library. */
@@ -125,10 +125,11 @@ export class PackShelf {
     return unpackContent(zip, manifest);
   }
 
+  /** A folder that will not go now is tried again next time, and stops nothing. */
   private async sweep(): Promise<void> {
     const inUse = [this.installed, this.damaged, this.incoming?.pack].map((pack) => pack?.folder);
     for (const folder of await this.ports.files.folders()) {
-      if (!inUse.includes(folder)) await this.ports.files.remove(folder);
+      if (!inUse.includes(folder)) await this.ports.files.remove(folder).catch(() => undefined);
     }
   }
 }

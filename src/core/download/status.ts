@@ -47,6 +47,11 @@ export function secondsLeft({ offer, keptBytes, bytesPerSecond }: PackStatus): n
   return offer && bytesPerSecond ? (offer.sizeBytes - (keptBytes ?? 0)) / bytesPerSecond : null;
 }
 
+/** Begun and not finished, whether or not it is moving. */
+export function isUnderWay(status: PackStatus): boolean {
+  return status.keptBytes !== null || status.state === 'paused' || isAtWork(status);
+}
+
 /** Fetching, or waiting to try again: the screen must not sleep. */
 export function isAtWork({ state, retryAtMs }: PackStatus): boolean {
   return state === 'downloading' || retryAtMs !== null;

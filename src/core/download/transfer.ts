@@ -33,7 +33,7 @@ async function fetchClaim(
       onReceived(bytes);
     },
   });
-  if (reply.body.length < receivedBytes && !signal.aborted) link.noteLoss();
+  if (!reply.isWhole && reply.body.length < receivedBytes && !signal.aborted) link.noteLoss();
   const refusal = refusalIn(reply);
   if (refusal) throw new PackError(refusal);
 

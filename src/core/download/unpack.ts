@@ -10,7 +10,6 @@ import { indexZip, layoutOf, type ZipEntry } from './zipEntries';
 
 /** Small, since a slice can inflate to a thousand times its size. */
 const SLICE_BYTES = 2048;
-const NEWLINE = 10;
 const PMTILES_MAGIC = 'PMTiles\x03';
 const PMTILES_HEADER_BYTES = 127;
 
@@ -18,39 +17,42 @@ function demand(isMet: boolean): void {
   if (!isMet) throw new PackError({ kind: 'invalid' });
 }
 
-async function inflated(entry: ZipEntry, pace: Pacer): Promise<Uint8Array> {
+/** Unpacks an entry a slice at a time, so that it is never whole in memory or long in one go. */
+async function eachLine(entry: ZipEntry, pace: Pacer, take: (line: string) => void): Promise<void> {
   const { packed, isDeflated, unpackedBytes } = entry;
-  if (!isDeflated) return packed;
-  const bytes = new Uint8Array(unpackedBytes);
-  let length = 0;
-  const inflate = new Inflate((chunk) => {
-    // Throws at the first byte past the stated size, which stops a zip bomb.
-    bytes.set(chunk, length);
-    length += chunk.length;
-  });
+  const decoder = new TextDecoder();
+  let unfinished = '';
+  let seenBytes = 0;
+  const onBytes = (bytes: Uint8Array): void => {
+    demand((seenBytes += bytes.length) <= unpackedBytes);
+    const [first, ...others] = decoder.decode(bytes, { stream: true }).split('\n');
+    const lines = [unfinished + first, ...others];
+    if (lines[0]!.length > PACK_LIMITS.recordBytes) throw new PackError({ kind: 'tooLarge' });
+    unfinished = lines.pop()!;
+    lines.forEach((line) => take(line));
+  };
+  const unpacker = isDeflated ? new Inflate(onBytes) : { push: onBytes };
   for (let offset = 0; offset < packed.length; offset += SLICE_BYTES) {
     const end = offset + SLICE_BYTES;
-    inflate.push(packed.subarray(offset, end), end >= packed.length);
+    unpacker.push(packed.subarray(offset, end), end >= packed.length);
     await pace();
   }
-  demand(length === unpackedBytes);
-  return bytes;
+  demand(seenBytes === unpackedBytes);
+  take(unfinished);
 }
 
-function textOf(record: Uint8Array): string {
-  if (record.length > PACK_LIMITS.recordBytes) throw new PackError({ kind: 'tooLarge' });
-  return strFromU8(record);
-}
-
-async function recordsIn(bytes: Uint8Array, schema: ZodType, pace: Pacer): Promise<unknown[]> {
-  const records: unknown[] = [];
-  for (let start = 0; start < bytes.length;) {
-    const end = bytes.indexOf(NEWLINE, start) + 1 || bytes.length;
-    const line = textOf(bytes.subarray(start, end)).trim();
-    if (line.length > 1) records.push(schema.parse(JSON.parse(line.replace(/,$/, ''))));
-    start = end;
-    await pace();
-  }
+/** A JSON array of objects whose lines break only between them, or one object alone. */
+async function recordsIn<Item>(
+  entry: ZipEntry,
+  schema: ZodType<Item>,
+  pace: Pacer,
+): Promise<Item[]> {
+  const records: Item[] = [];
+  await eachLine(entry, pace, (line) => {
+    const objects = line.slice(line.indexOf('{'), line.lastIndexOf('}') + 1);
+    demand(objects !== '' || /^[\s[\]]*$/.test(line));
+    for (const record of JSON.parse(`[${objects}]`)) records.push(schema.parse(record));
+  });
   return records;
 }
 
@@ -76,12 +78,13 @@ async function readContent(zip: Uint8Array, manifest: PackManifest): Promise<Pac
   }
   const entryNamed = indexZip(zip);
   const pace = createPacer();
-  const regionText = textOf(await inflated(entryNamed(REGION_ENTRY), pace));
+  const [region] = await recordsIn(entryNamed(REGION_ENTRY), regionSchema, pace);
+  demand(region !== undefined);
   const lists: Record<string, unknown[]> = {};
   for (const { key, entry, schema } of RECORD_LISTS) {
-    lists[key] = await recordsIn(await inflated(entryNamed(entry), pace), schema, pace);
+    lists[key] = await recordsIn<unknown>(entryNamed(entry), schema, pace);
   }
-  const content = { region: regionSchema.parse(JSON.parse(regionText)), ...lists } as PackContent;
+  const content = { region, ...lists } as PackContent;
   demand(daysFitRoutes(content));
   return content;
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Divider } from 'react-native-paper';
 import type { Problem } from '@core/download/problem';
-import { percentKept, type PackStatus } from '@core/download/status';
+import { isUnderWay, percentKept, type PackStatus } from '@core/download/status';
 import { problemMessage } from '@core/download/wording';
 import { sizeText } from '@core/format/figures';
 import { useConnection } from '@state/connection';
@@ -28,7 +28,7 @@ export function DownloadPanel({ status }: { status: PackStatus }): ReactElement 
   const problem = status.problem ?? lookUpProblem ?? spaceProblem(status, freeBytes);
   const message = problem && problemMessage(problem);
   const kept = percentKept(status) > 0 ? ` The ${percentKept(status)}% that you have is safe.` : '';
-  const isUnderWay = status.keptBytes !== null || status.state === 'downloading';
+  const hasBegun = isUnderWay(status);
   return (
     <>
       {message && (
@@ -47,20 +47,20 @@ export function DownloadPanel({ status }: { status: PackStatus }): ReactElement 
         </Notice>
       )}
       <Panel>
-        {isUnderWay && <TransferProgress status={status} />}
-        {isUnderWay && <Divider />}
+        {hasBegun && <TransferProgress status={status} />}
+        {hasBegun && <Divider />}
         <FigureRow>
           <Figure
-            isSmall={isUnderWay}
+            isSmall={hasBegun}
             label="Pack size"
             value={status.offer ? sizeText(status.offer.sizeBytes) : '–'}
           />
           <Figure
-            isSmall={isUnderWay}
+            isSmall={hasBegun}
             label="Free space"
             value={freeBytes === null ? '–' : sizeText(freeBytes)}
           />
-          <Figure isSmall={isUnderWay} label="Network" value={NETWORKS[network]} />
+          <Figure isSmall={hasBegun} label="Network" value={NETWORKS[network]} />
         </FigureRow>
       </Panel>
     </>

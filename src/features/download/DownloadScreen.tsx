@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { percentKept } from '@core/download/status';
+import { isUnderWay, percentKept } from '@core/download/status';
 import { setAnalyticsOn } from '@state/analytics/analytics';
 import { usePackStatus } from '@state/pack/download';
 import { useInstalledPack } from '@state/pack/installed';
@@ -56,19 +56,19 @@ function Download(): ReactElement {
 
   const { title, text } = WORDS[status.state === 'ready' ? 'ready' : hasPack ? 'update' : 'first'];
   // Once a download is under way, its figures and problems come before the introduction.
-  const isUnderWay = ['downloading', 'paused', 'failed'].includes(status.state);
+  const hasBegun = isUnderWay(status);
   const raised = { backgroundColor: colors.surface };
-  const pictureHeight = Math.min(window.height * 0.32, 270) + insets.top;
+  const pictureHeight = Math.min(window.height * 0.36, 300) + insets.top;
   return (
     <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
       <ScrollView>
-        <PassPicture height={pictureHeight} walked={isUnderWay ? percentKept(status) / 100 : 1} />
+        <PassPicture height={pictureHeight} walked={hasBegun ? percentKept(status) / 100 : 1} />
         <View style={styles.content}>
           <View style={styles.words}>
             <Text role="heading" variant={textScale > 1.3 ? 'titleLarge' : 'headlineMedium'}>
               {title}
             </Text>
-            {(!isUnderWay || hasPack) && (
+            {((!hasBegun && !status.problem) || hasPack) && (
               <Text variant="bodyLarge" style={{ color: colors.onSurfaceVariant }}>
                 {text}
               </Text>

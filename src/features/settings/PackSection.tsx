@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { Problem } from '@core/download/problem';
-import { percentKept, type PackStatus } from '@core/download/status';
+import { isUnderWay, percentKept, type PackStatus } from '@core/download/status';
 import { problemMessage } from '@core/download/wording';
 import { dayText, monthText, phoneDay } from '@core/format/calendar';
 import { sizeText } from '@core/format/figures';
@@ -100,7 +100,7 @@ export function PackSection(): ReactElement {
   const pack = useInstalledPack((installed) => installed.pack);
   const status = usePackStatus();
   const [asking, setAsking] = useState<keyof typeof QUESTIONS | null>(null);
-  const transfer = status.keptBytes !== null && TRANSFER_WORDS[status.state];
+  const transfer = isUnderWay(status) && TRANSFER_WORDS[status.state];
   const failure = !transfer && status.problem && problemMessage(status.problem);
   return (
     <Panel title="Map pack">

@@ -53,8 +53,8 @@ const machine = new PackMachine(packPorts, { onStatus, onInstalled });
 useConnection.subscribe(({ kind }) => machine.setNetwork(kind));
 
 /** Resolves once it is known whether there is a pack. An unfinished download carries on after. */
-export function restorePack(): Promise<void> {
-  return new Promise((resolve) => {
+export async function restorePack(): Promise<void> {
+  await new Promise<void>((resolve) => {
     const stop = usePackStatus.subscribe(() => {
       stop();
       resolve();
@@ -62,6 +62,9 @@ export function restorePack(): Promise<void> {
     machine.setNetwork(useConnection.getState().kind);
     void machine.restore();
   });
+  if (useInstalledPack.getState().status === 'loading') {
+    throw new Error('The pack’s tables could not be read.');
+  }
 }
 
 /** Download, Resume and Retry alike. */
