@@ -29,7 +29,7 @@ export function dayMarks(
     const middle = (startX + x) / 2;
     const half = textWidth(String(dayNo), fontSize) / 2;
     const fits = middle - half >= freeFrom;
-    if (fits) freeFrom = middle + half + 3;
+    if (fits) freeFrom = middle + half + 5;
     const width = Math.max(NARROWEST_BAND, x - startX);
     const bandX = Math.max(plot.left, Math.min(plot.right - width, middle - width / 2));
     return {

@@ -16,6 +16,9 @@ import { FactGrid } from '../FactGrid';
 import { MiniProfile } from '../profile/MiniProfile';
 import { showOnMap } from './showOnMap';
 
+/** A gentle day's profile is not stretched to look like a climb. */
+const LEAST_SPAN_M = 1000;
+
 function RiseFlag({ riseText }: { riseText: string }): ReactElement {
   const { fill, ink } = useTone('caution');
   return (
@@ -40,17 +43,16 @@ function RiseFlag({ riseText }: { riseText: string }): ReactElement {
 
 interface DayCardProps {
   day: PlannedDay;
-  /** The heights that its profile spans. */
-  spanM: number;
   isLast: boolean;
   /** On a checked route, where the recordings miss this day. */
   isUnchecked: boolean;
 }
 
 export const DayCard = memo(function DayCard(props: DayCardProps): ReactElement {
-  const { day, spanM, isLast, isUnchecked } = props;
+  const { day, isLast, isUnchecked } = props;
   const { highlight, line } = day;
-  const floorM = profileOf(line).lowM - spanM / 8;
+  const { lowM, highM } = profileOf(line);
+  const spanM = Math.max(LEAST_SPAN_M, highM - lowM);
   const { colors } = useTrekTheme();
   const unit = useHeightUnit();
   const isToday = useFollowing(
@@ -98,9 +100,9 @@ export const DayCard = memo(function DayCard(props: DayCardProps): ReactElement 
             {isUnchecked && <Tag icon="help-circle-outline">Not fully checked</Tag>}
           </View>
         )}
-        <FactGrid facts={facts} columns={4} isSmall />
+        <FactGrid facts={facts} kind="day" />
         {line.length > 1 && (
-          <MiniProfile line={line} height={44} floorM={floorM} ceilingM={floorM + spanM * 1.125} />
+          <MiniProfile line={line} height={48} floorM={lowM - spanM / 8} ceilingM={lowM + spanM} />
         )}
       </Panel>
       {day.steepRiseM !== null && <RiseFlag riseText={heightText(day.steepRiseM, unit)} />}

@@ -5,7 +5,6 @@ import type { PackContent } from '@core/pack/content';
 import type { TrekRoute } from '@core/pack/route';
 import { dayPlanOf } from '@core/planning/dayPlan';
 import { furtherFacts, headlineFacts } from '@core/planning/routeFacts';
-import { profileOf } from '@core/profile/profile';
 import { useHeightUnit } from '@state/settings';
 import { ActionButton } from '@ui/ActionButton';
 import { EmptyPrompt } from '@ui/EmptyPrompt';
@@ -27,8 +26,6 @@ function RouteDetail({ route, content }: { route: TrekRoute; content: PackConten
   const days = useMemo(() => dayPlanOf(route, content.days), [route, content]);
   // The day cards start below the fold, so the top of the page does not wait for them.
   const listedDays = useDeferredValue(days, []);
-  const profiles = listedDays.map(({ line }) => profileOf(line));
-  const spanM = Math.max(500, ...profiles.map(({ highM, lowM }) => highM - lowM));
   const missedDays = route.lastCheckedMonth ? route.evidence?.missedDays : undefined;
   const actions = <RouteActions routeId={route.id} />;
   // Pinned, two large buttons would cover a third of the screen.
@@ -43,9 +40,9 @@ function RouteDetail({ route, content }: { route: TrekRoute; content: PackConten
       <Text variant="bodyLarge">{route.summary}</Text>
       {!hasFooter && actions}
       <Panel>
-        <FactGrid facts={headlineFacts(route, unit)} />
+        <FactGrid facts={headlineFacts(route, unit)} kind="headline" />
         <Divider />
-        <FactGrid facts={furtherFacts(route, days, unit)} isSmall />
+        <FactGrid facts={furtherFacts(route, days, unit)} kind="further" />
       </Panel>
       <ProfilePanel key={route.id} route={route} days={days} />
       <GradePanel route={route} days={days} />
@@ -55,7 +52,7 @@ function RouteDetail({ route, content }: { route: TrekRoute; content: PackConten
         <DayCard
           key={day.dayNo}
           day={day}
-          spanM={spanM}
+
           isLast={day.dayNo === days.length}
           isUnchecked={missedDays?.includes(day.dayNo) ?? false}
         />

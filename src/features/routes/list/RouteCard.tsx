@@ -16,6 +16,7 @@ import { RouteTags } from '../RouteTags';
 
 interface RouteCardProps {
   route: TrekRoute;
+  /** The same on every card, so that a low trek looks low. */
   ceilingM: number;
 }
 
@@ -44,7 +45,7 @@ export const RouteCard = memo(function RouteCard({
         <Glyph name="chevron-right" color={colors.onSurfaceVariant} size={26} />
       </View>
       <RouteTags route={route} />
-      <FactGrid facts={headlineFacts(route, unit)} />
+      <FactGrid facts={headlineFacts(route, unit)} kind="headline" />
       <MiniProfile line={route.geometry} height={68} floorM={0} ceilingM={ceilingM} />
     </Panel>
   );

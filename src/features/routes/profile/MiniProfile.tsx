@@ -12,7 +12,7 @@ const WIDTH = 240;
 interface MiniProfileProps {
   line: readonly LinePoint[];
   height: number;
-  /** The heights at the bottom and the top. Cards in one list span the same, so flat looks flat. */
+  /** The heights at the bottom and the top. */
   floorM: number;
   ceilingM: number;
 }

@@ -5,7 +5,7 @@ import { distanceText, heightText } from '@core/format/figures';
 import type { Reading } from '@core/profile/reading';
 import { useHeightUnit } from '@state/settings';
 import { GlyphButton } from '@ui/GlyphButton';
-import { CORNER, useTrekTheme } from '@ui/theme';
+import { CORNER, FONT_FAMILIES, useTrekTheme } from '@ui/theme';
 
 interface ReadoutProps {
   reading: Reading;
@@ -14,27 +14,19 @@ interface ReadoutProps {
   onOn?: () => void;
 }
 
-/** Above the chart, clear of the finger. Its buttons do for gloves and screen readers what a drag does. */
+/** Sits above the chart, clear of the finger. Its buttons serve gloves and screen readers. */
 export function Readout({ reading, onBack, onOn }: ReadoutProps): ReactElement {
-  const { colors, fonts, textScale } = useTrekTheme();
+  const { colors } = useTrekTheme();
   const unit = useHeightUnit();
-  const isStacked = textScale > 1.3;
-  const words = (
-    <View testID="profile-readout" accessible aria-live="polite" style={styles.words}>
+  return (
+    <View
+      testID="profile-readout"
+      aria-live="polite"
+      style={[styles.readout, { backgroundColor: colors.background }]}
+    >
       <Text variant="titleMedium" style={styles.line}>
         {reading.place}
       </Text>
-      <Text variant="bodyMedium" style={styles.line}>
-        Day {reading.dayNo} · {distanceText(reading.alongM)} ·{' '}
-        <Text style={{ fontFamily: fonts.titleLarge.fontFamily }}>
-          {heightText(reading.heightM, unit)}
-        </Text>
-      </Text>
-    </View>
-  );
-  return (
-    <View style={[styles.readout, { backgroundColor: colors.background }]}>
-      {isStacked && words}
       <View style={styles.row}>
         <GlyphButton
           icon="chevron-left"
@@ -42,7 +34,10 @@ export function Readout({ reading, onBack, onOn }: ReadoutProps): ReactElement {
           disabled={!onBack}
           onPress={() => onBack?.()}
         />
-        {!isStacked && words}
+        <Text variant="bodyMedium" style={[styles.line, styles.figures]}>
+          Day {reading.dayNo} · {distanceText(reading.alongM)} ·{' '}
+          <Text style={styles.height}>{heightText(reading.heightM, unit)}</Text>
+        </Text>
         <GlyphButton
           icon="chevron-right"
           label="Next place"
@@ -55,8 +50,9 @@ export function Readout({ reading, onBack, onOn }: ReadoutProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  readout: { borderRadius: CORNER - 4, paddingVertical: 4 },
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  words: { flexShrink: 1, flexGrow: 1 },
+  readout: { borderRadius: CORNER - 4, paddingTop: 8 },
+  row: { flexDirection: 'row', alignItems: 'center', marginTop: -12, marginHorizontal: -4 },
   line: { textAlign: 'center', fontVariant: ['tabular-nums'] },
+  figures: { flex: 1, paddingVertical: 12 },
+  height: { fontFamily: FONT_FAMILIES.bold },
 });

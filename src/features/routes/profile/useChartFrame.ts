@@ -3,7 +3,8 @@ import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { frameFor, type Frame, type FrameSize } from '@core/profile/plot';
 import type { Profile } from '@core/profile/profile';
 import { useHeightUnit } from '@state/settings';
-import { GUTTER, useTrekTheme } from '@ui/theme';
+import { useTrekTheme } from '@ui/theme';
+import { CARD_INSET } from '../cardInset';
 
 /** Larger axis text would leave no room for the chart. The readout above it grows in full. */
 const LARGEST_SCALE = 1.3;
@@ -18,7 +19,7 @@ export function useChartFrame(profiles: readonly Profile[]): {
   const unit = useHeightUnit();
   const scale = Math.min(useTrekTheme().textScale, LARGEST_SCALE);
   // The first guess is right on a phone, so the chart is there in the screen's first frame.
-  const [width, setWidth] = useState(useWindowDimensions().width - 4 * GUTTER - 2);
+  const [width, setWidth] = useState(useWindowDimensions().width - CARD_INSET);
   const frame = useMemo(() => {
     const size = { width, height: Math.round(220 * scale), fontSize: 12 * scale, unit };
     return { ...size, ...frameFor(profiles, size) };
