@@ -56,7 +56,7 @@ export function JournalScreen(): ReactElement {
         testID="nights"
         data={nights}
         renderItem={renderNight}
-        windowSize={7}
+        windowSize={11}
         contentContainerStyle={pageContent}
         ListHeaderComponent={rise && <RiseAdvisory rise={rise} />}
       />

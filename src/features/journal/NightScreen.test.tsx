@@ -12,7 +12,7 @@ import { NightScreen } from './NightScreen';
 jest.mock('@data/db/open', () => ({ appDatabase: jest.fn() }));
 jest.mock('@state/analytics/analytics', () => ({ track: jest.fn() }));
 jest.mock('@state/location/position', () => ({ usePosition: () => ({ fix: null }) }));
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => ({ randomUUID: () => 'new-night' }));
 
 const Frame = () => (
   <PaperProvider theme={createTheme(false, { bySystem: 1, byTheme: 1 })}>

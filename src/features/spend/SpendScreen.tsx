@@ -47,7 +47,7 @@ export function SpendScreen(): ReactElement {
         testID="expenses"
         data={listed}
         renderItem={renderExpense}
-        windowSize={7}
+        windowSize={11}
         onEndReached={() => void listOlderExpenses()}
         onEndReachedThreshold={4}
         contentContainerStyle={[pageContent, styles.list]}

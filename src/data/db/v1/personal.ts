@@ -16,4 +16,5 @@ CREATE TABLE expenses (
   createdAt TEXT NOT NULL
 );
 CREATE INDEX expenses_by_date ON expenses (date);
+CREATE INDEX expense_totals ON expenses (category, amountPaisa);
 `;

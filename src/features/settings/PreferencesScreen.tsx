@@ -7,7 +7,7 @@ import { ExportSection } from './ExportSection';
 import { PackSection } from './PackSection';
 import { UnitsSection } from './UnitsSection';
 
-export function SettingsScreen(): ReactElement {
+export function PreferencesScreen(): ReactElement {
   return (
     <Page title="Settings" kind="stack">
       <PackSection />
