@@ -8,7 +8,8 @@ import { mapPalette, TEAHOUSE_BADGE, type MapPalette } from '@core/map/palette';
 import { PROJECT_ROOT } from '../backend/paths';
 
 const WHITE = '#FFFFFF';
-const WATER = '#0B6FB0';
+/** Teal, because a blue disc is the user's own position. */
+const WATER = '#00798C';
 const DISC = 'circle cx="12" cy="12" r="11"';
 const DIAMOND = 'path d="M12 1 23 12 12 23 1 12Z" stroke-linejoin="round"';
 const SQUARE = 'rect x="1.5" y="1.5" width="21" height="21" rx="5"';
