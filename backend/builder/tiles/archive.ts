@@ -12,7 +12,7 @@ export interface EncodedTile extends TileAddress {
   bytes: Uint8Array;
 }
 
-export interface ArchiveFacts {
+interface ArchiveFacts {
   tileType: TileType;
   tileCompression: Compression;
   bounds: Extent;

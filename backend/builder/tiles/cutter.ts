@@ -4,7 +4,7 @@ import { clipped, reversed, signedArea, type Path, type Shape } from './shapes';
 const OVERLAP = 1 / 128;
 
 /** The first and last column and row of the tiles to fill. */
-export type TileRange = [left: number, top: number, right: number, bottom: number];
+type ColumnsAndRows = [left: number, top: number, right: number, bottom: number];
 
 /** Receives the part of a shape in one tile, in whole units from that tile's corner. */
 type Collect = (x: number, y: number, paths: Path[]) => void;
@@ -35,7 +35,7 @@ function woundRings(rings: Path[]): Path[] {
 export function tileCutter(
   zoom: number,
   extent: number,
-  range: TileRange,
+  range: ColumnsAndRows,
 ): (shape: Shape, collect: Collect) => void {
   const across = 2 ** zoom;
 

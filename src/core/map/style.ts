@@ -22,7 +22,7 @@ export const MAP_ZOOMS = { min: TILE_ZOOMS.min + 0.5, max: 17 } as const;
 
 const MARGIN_DEGREES = 5;
 
-export interface BaseStyleOptions extends MapLook {
+interface BaseStyleOptions extends MapLook {
   bounds: Extent;
   /** `pmtiles://` addresses of the pack's two archives. */
   mapUrl: string;
