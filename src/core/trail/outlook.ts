@@ -25,6 +25,8 @@ export interface Outlook {
   standing: Standing;
   /** Where the figures are measured from. */
   alongM: number;
+  /** False where that is only the day's start, or a nearby part of the route. */
+  isOnRoute: boolean;
   left: Effort;
 }
 
@@ -70,18 +72,20 @@ export function outlookOf(course: Course, progress: Progress): Outlook {
   const lastM = isAtOffRouteLodge ? stage.endM : (progress.place?.alongM ?? stage.startM);
   const alongM = standing.kind === 'beside' ? standing.alongM : lastM;
   const left = effortBetween(course.line, Math.min(alongM, stage.endM), stage.endM);
-  return { stage, standing, alongM, left };
+  const isOnRoute =
+    !['unplaced', 'beside', 'off'].includes(standing.kind) && progress.seen !== null;
+  return { stage, standing, alongM, isOnRoute, left };
 }
 
 /** The next water, teahouse and pass in the direction being walked, today or later. */
 export function upcomingOf(course: Course, waypoints: Waypoints, outlook: Outlook): Upcoming[] {
   const { alongM, stage, standing } = outlook;
-  if (standing.kind === 'off' || standing.kind === 'beside') return [];
+  if (!outlook.isOnRoute) return [];
   return WAYPOINT_TYPES.flatMap((type) => {
     const next = nextWaypoint(waypoints[type], alongM, standing.kind === 'back');
     if (!next) return [];
     const distanceM = Math.abs(next.alongM - alongM);
-    const isLater = next.alongM > stage.endM && distanceM > 1000 && standing.kind !== 'back';
+    const isLater = next.alongM > Math.max(stage.endM, alongM) + STROLL_M;
     const laterDayNo = isLater ? stageAlong(course, next.alongM).day.dayNo : null;
     return [{ type, poi: next.poi, distanceM, laterDayNo }];
   });

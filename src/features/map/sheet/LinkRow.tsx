@@ -5,7 +5,7 @@ import { Glyph, type GlyphName } from '@ui/Glyph';
 import { GAP, GUTTER, TOUCH_TARGET, useTrekTheme } from '@ui/theme';
 
 interface LinkRowProps {
-  icon: GlyphName;
+  symbol: ReactElement;
   title: string;
   detail?: string;
   trailingIcon?: GlyphName;
@@ -24,7 +24,7 @@ export function LinkRow(props: LinkRowProps): ReactElement {
       style={styles.edges}
     >
       <View style={[styles.row, { borderColor: colors.outlineVariant }]}>
-        <Glyph name={props.icon} color={colors.primary} />
+        {props.symbol}
         <View style={styles.words}>
           <Text variant="titleMedium">{props.title}</Text>
           {props.detail && (

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { countText, distanceText } from '@core/format/figures';
 import type { Fix } from '@core/location/fix';
 import type { Poi } from '@core/pack/poi';
@@ -9,12 +8,13 @@ import type { TrekRoute } from '@core/pack/route';
 import { useRoutesPassing } from '@state/follow/approach';
 import { useInstalledPack } from '@state/pack/installed';
 import { Glyph } from '@ui/Glyph';
-import { GlyphButton } from '@ui/GlyphButton';
-import { Notice } from '@ui/Notice';
-import { GAP, GUTTER, useTrekTheme } from '@ui/theme';
+import { GAP, useTrekTheme } from '@ui/theme';
+import { KeySymbol } from '../controls/MapKey';
 import { LinkRow } from './LinkRow';
 import { PoiFigures } from './PoiFigures';
-import { kindText, POI_LOOKS, WATER_WORDS } from './poiWords';
+import { PoiHeader } from './PoiHeader';
+import { WATER_WORDS } from './poiWords';
+import { Remark } from './Remark';
 import { RisingCard } from './RisingCard';
 
 interface PoiSheetProps {
@@ -34,6 +34,7 @@ export function PoiSheet({ poiId, fix, onClose }: PoiSheetProps): ReactElement |
 type PoiCardProps = Omit<PoiSheetProps, 'poiId'> & { poi: Poi; routes: TrekRoute[] };
 
 function PoiCard({ poi, routes, fix, onClose }: PoiCardProps): ReactElement {
+  const { colors } = useTrekTheme();
   const [isOpen, setOpen] = useState(false);
   const passing = useRoutesPassing(routes, poi);
   const water = poi.waterKind && WATER_WORDS[poi.waterKind];
@@ -45,33 +46,29 @@ function PoiCard({ poi, routes, fix, onClose }: PoiCardProps): ReactElement {
       onOpenChange={setOpen}
       onDismiss={onClose}
       more={
-        <View style={styles.list}>
+        <View style={styles.flush}>
           {passing?.map((route) => (
             <LinkRow
               key={route.id}
-              icon="map-marker-path"
+              symbol={<KeySymbol name="route" />}
               title={route.name}
               detail={`${countText(route.days, 'day')} · ${distanceText(route.distanceKm * 1000)}`}
               onPress={() => router.push(`/route/${route.id}`)}
             />
           ))}
           <LinkRow
-            icon="vector-polyline"
+            symbol={<KeySymbol name="gpx" />}
             title="Your GPX tracks"
             onPress={() => router.push('/tracks')}
           />
         </View>
       }
     >
-      {water && (
-        <Notice tone={poi.waterKind === 'station' ? 'info' : 'caution'} title={water.title}>
-          {water.detail}
-        </Notice>
-      )}
+      {water && <Remark isCaution icon="water-alert-outline" text={water.caution} />}
       <PoiFigures poi={poi} routes={routes} fix={fix} />
-      <View style={styles.toggle}>
+      <View style={styles.flush}>
         <LinkRow
-          icon="sign-direction"
+          symbol={<Glyph name="sign-direction" color={colors.primary} size={24} />}
           title={passingText(passing)}
           trailingIcon={isOpen ? 'chevron-down' : 'chevron-up'}
           isExpanded={isOpen}
@@ -87,44 +84,4 @@ function passingText(passing: TrekRoute[] | null): string {
   return passing.length === 0 ? 'No route passes here' : `On ${countText(passing.length, 'route')}`;
 }
 
-function PoiHeader({ poi, onClose }: { poi: Poi; onClose: () => void }): ReactElement {
-  const { colors } = useTrekTheme();
-  return (
-    <View style={styles.header}>
-      <View style={[styles.badge, { backgroundColor: colors.primaryContainer }]}>
-        <Glyph name={POI_LOOKS[poi.type].icon} color={colors.onPrimaryContainer} />
-      </View>
-      <View style={styles.names} aria-live="polite">
-        <Text role="heading" variant="titleLarge">
-          {poi.name}
-        </Text>
-        <Text variant="bodyLarge" style={{ color: colors.onSurfaceVariant }}>
-          {kindText(poi)}
-          {poi.nameDevanagari && ` · ${poi.nameDevanagari}`}
-        </Text>
-      </View>
-      <GlyphButton icon="close" label="Close" onPress={onClose} />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: GAP,
-    paddingLeft: GUTTER,
-    paddingRight: 4,
-    paddingBottom: 8,
-  },
-  badge: {
-    width: 40,
-    height: 40,
-    borderRadius: 20,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  names: { flex: 1 },
-  toggle: { marginBottom: -GAP },
-  list: { marginBottom: -GAP },
-});
+const styles = StyleSheet.create({ flush: { marginBottom: -GAP } });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Glyph, type GlyphName } from '@ui/Glyph';
 import { useTrekTheme } from '@ui/theme';
+import { useIsCramped } from './useIsCramped';
 
 export interface RemarkProps {
   icon: GlyphName;
@@ -13,10 +14,11 @@ export interface RemarkProps {
 /** One line that qualifies the figures beside it. */
 export function Remark({ icon, text, isCaution }: RemarkProps): ReactElement {
   const { colors } = useTrekTheme();
+  const isCramped = useIsCramped();
   const color = isCaution ? colors.tertiary : colors.onSurfaceVariant;
   return (
     <View style={styles.row}>
-      <Glyph name={icon} color={color} size={18} />
+      {!isCramped && <Glyph name={icon} color={color} size={18} />}
       <Text variant={isCaution ? 'titleSmall' : 'bodyMedium'} style={[styles.text, { color }]}>
         {text}
       </Text>

@@ -3,10 +3,11 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { GAP, GUTTER, useTrekTheme } from '@ui/theme';
+import { FLOATING } from '../controls/floating';
 import { useRise } from './useRise';
 
 /** The most of the window that the card may take, so that some map always shows. */
-const SHUT_SHARE = 0.42;
+const SHUT_SHARE = 0.45;
 const OPEN_SHARE = 0.7;
 const LEAST_BODY = 96;
 
@@ -33,7 +34,7 @@ export function RisingCard(props: RisingCardProps): ReactElement {
   const [viewHeight, setViewHeight] = useState(0);
   const room = (share: number): number =>
     Math.max(LEAST_BODY, window.height * share - headerHeight);
-  const { createDrag, cardStyle, bodyStyle, isRaised } = useRise({
+  const { createDrag, cardStyle, bodyStyle, isMoving } = useRise({
     low: Math.min(summaryHeight, room(SHUT_SHARE)),
     high: Math.min(summaryHeight + moreHeight, room(OPEN_SHARE)),
     isOpen,
@@ -41,16 +42,18 @@ export function RisingCard(props: RisingCardProps): ReactElement {
     onDismiss,
   });
   const overflows = summaryHeight + (isOpen ? moreHeight : 0) > viewHeight + 1;
-  const skin = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
+  // A mouse that is let go after a drag would otherwise press whatever it holds.
+  const pressability = { pointerEvents: isMoving ? 'none' : 'auto' } as const;
+  const skin = [styles.card, FLOATING, { backgroundColor: colors.surface }];
   return (
-    <Animated.View role="region" aria-label={label} style={[styles.card, skin, cardStyle]}>
+    <Animated.View role="region" aria-label={label} style={[skin, cardStyle]}>
       <GestureDetector gesture={createDrag()}>
         <View
           collapsable={false}
           onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
         >
           <View style={[styles.grip, { backgroundColor: colors.outline }]} />
-          {header}
+          <View style={pressability}>{header}</View>
         </View>
       </GestureDetector>
       <Animated.View style={[styles.body, bodyStyle]}>
@@ -64,20 +67,22 @@ export function RisingCard(props: RisingCardProps): ReactElement {
             touchAction={overflows ? 'pan-y' : 'none'}
           >
             <View collapsable={false}>
-              <View
-                style={styles.part}
-                onLayout={(event) => setSummaryHeight(event.nativeEvent.layout.height)}
-              >
-                {children}
-              </View>
-              {isRaised && (
+              <View style={pressability}>
                 <View
-                  style={styles.part}
-                  onLayout={(event) => setMoreHeight(event.nativeEvent.layout.height)}
+                  style={children ? styles.part : undefined}
+                  onLayout={(event) => setSummaryHeight(event.nativeEvent.layout.height)}
                 >
-                  {more}
+                  {children}
                 </View>
-              )}
+                {(isOpen || isMoving) && (
+                  <View
+                    style={styles.part}
+                    onLayout={(event) => setMoreHeight(event.nativeEvent.layout.height)}
+                  >
+                    {more}
+                  </View>
+                )}
+              </View>
             </View>
           </GestureDetector>
         </ScrollView>
@@ -91,8 +96,6 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     borderTopLeftRadius: 20,
     borderTopRightRadius: 20,
-    borderWidth: 1,
-    borderBottomWidth: 0,
     overflow: 'hidden',
   },
   grip: { alignSelf: 'center', width: 36, height: 4, borderRadius: 2, marginTop: 6, opacity: 0.5 },

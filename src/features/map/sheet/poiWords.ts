@@ -1,51 +1,44 @@
+import { hoursText } from '@core/format/figures';
 import type { Poi, PoiType, WaterKind } from '@core/pack/poi';
-import type { GlyphName } from '@ui/Glyph';
 
-export const POI_LOOKS: Record<PoiType, { label: string; icon: GlyphName }> = {
-  teahouse: { label: 'Teahouse', icon: 'bed' },
-  water: { label: 'Water', icon: 'water' },
-  pass: { label: 'Pass', icon: 'image-filter-hdr' },
-  village: { label: 'Village', icon: 'home-group' },
-  checkpoint: { label: 'Checkpoint', icon: 'passport' },
-  health: { label: 'Health post', icon: 'medical-bag' },
-  helipad: { label: 'Helipad', icon: 'helicopter' },
+export const TYPE_NAMES: Record<PoiType, string> = {
+  teahouse: 'Teahouse',
+  water: 'Water',
+  pass: 'Pass',
+  village: 'Village',
+  checkpoint: 'Checkpoint',
+  health: 'Health post',
+  helipad: 'Helipad',
 };
 
-interface WaterWords {
-  label: string;
-  /** For a line in a list. */
-  brief: string;
-  title: string;
-  detail: string;
-}
-
-export const WATER_WORDS: Record<WaterKind, WaterWords> = {
+export const WATER_WORDS: Record<WaterKind, { name: string; brief: string; caution: string }> = {
   stream: {
-    label: 'Stream crossing',
+    name: 'Stream crossing',
     brief: 'Stream: treat before drinking',
-    title: 'Treat before drinking',
-    detail: 'Untreated stream water. It may be dry, frozen or out of reach below a bridge.',
+    caution: 'Treat before drinking. It may be dry, frozen or far below a bridge.',
   },
   spring: {
-    label: 'Spring',
+    name: 'Spring',
     brief: 'Spring: treat before drinking',
-    title: 'Treat before drinking',
-    detail: 'A mapped spring. Its water is untested, and it may be dry or frozen.',
+    caution: 'Treat before drinking. It is untested, and may be dry or frozen.',
   },
   tap: {
-    label: 'Water tap',
+    name: 'Water tap',
     brief: 'Tap: treat before drinking',
-    title: 'Treat before drinking',
-    detail: 'Mapped as drinking water, but not known to be purified.',
+    caution: 'Treat before drinking. It is mapped as drinking water, but may not be purified.',
   },
   station: {
-    label: 'Safe-water station',
-    brief: 'Reported station: ask in the village',
-    title: 'Reported, not confirmed',
-    detail: 'Only the village is known, not the spot or whether it is open. Ask there.',
+    name: 'Reported water station',
+    brief: 'Reported: ask in the village',
+    caution: 'Ask in the village: neither the exact spot nor whether it is open is known.',
   },
 };
 
 export function kindText({ type, waterKind }: Poi): string {
-  return waterKind ? WATER_WORDS[waterKind].label : POI_LOOKS[type].label;
+  return waterKind ? WATER_WORDS[waterKind].name : TYPE_NAMES[type];
+}
+
+/** Times are rounded to five minutes, and no walk takes none. */
+export function timeText(hours: number): string {
+  return hoursText(Math.max(hours, 5 / 60));
 }

@@ -29,8 +29,7 @@ interface Rise {
   createDrag: () => PanGesture;
   cardStyle: AnimatedStyle<ViewStyle>;
   bodyStyle: AnimatedStyle<ViewStyle>;
-  /** Whether any of what opening reveals is in view. */
-  isRaised: boolean;
+  isMoving: boolean;
 }
 
 /** Makes a card's height follow a finger, and settle shut or open. */
@@ -45,9 +44,11 @@ export function useRise({ low, high, isOpen, onOpenChange, onDismiss }: RiseOpti
     if (!isMoving) lift.set(withTiming(isOpen ? travel : 0, SETTLE));
   }, [lift, isOpen, isMoving, travel]);
 
-  const release = (restsAt: number): void => {
-    if (onDismiss && restsAt < -DISMISS_DP) return onDismiss();
-    onOpenChange(restsAt > travel / 2);
+  const release = (releasedAt: number, velocityY: number): void => {
+    const restsAt = releasedAt - velocityY * COAST_S;
+    // A flick from open only shuts it: it is put away from below the shut position.
+    if (onDismiss && releasedAt < 0 && restsAt < -DISMISS_DP) onDismiss();
+    else onOpenChange(restsAt > travel / 2);
     setMoving(false);
   };
 
@@ -58,11 +59,11 @@ export function useRise({ low, high, isOpen, onOpenChange, onDismiss }: RiseOpti
       .onChange(({ changeY }) => {
         lift.set(Math.min(travel, Math.max(canDismiss ? -Infinity : 0, lift.get() - changeY)));
       })
-      .onEnd(({ velocityY }) => scheduleOnRN(release, lift.get() - velocityY * COAST_S));
+      .onEnd(({ velocityY }) => scheduleOnRN(release, lift.get(), velocityY));
 
   const cardStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: Math.max(0, -lift.get()) }],
   }));
   const bodyStyle = useAnimatedStyle(() => ({ height: low + Math.max(0, lift.get()) }));
-  return { createDrag, cardStyle, bodyStyle, isRaised: isOpen || isMoving };
+  return { createDrag, cardStyle, bodyStyle, isMoving };
 }

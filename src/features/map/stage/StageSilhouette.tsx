@@ -1,11 +1,11 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import type { Stage } from '@core/trail/course';
 import { pointAlong, type TrailLine } from '@core/trail/stretch';
 import { useTrekTheme } from '@ui/theme';
 
-const HEIGHT = 34;
+const HEIGHT = 42;
 const DOT = 5;
 const INSET = DOT + 1;
 const STEPS = 80;
@@ -51,7 +51,7 @@ export function StageSilhouette({ line, stage, alongM }: StageSilhouetteProps): 
   return (
     <View
       aria-hidden
-      style={{ height: HEIGHT, marginHorizontal: -INSET }}
+      style={styles.room}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
       {width > 0 && (
@@ -73,3 +73,8 @@ export function StageSilhouette({ line, stage, alongM }: StageSilhouetteProps): 
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Far greedier than a figure beside it, which also grows.
+  room: { flex: 1000, height: HEIGHT, marginHorizontal: -INSET },
+});

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { distanceText, heightText, hoursText } from '@core/format/figures';
 import type { Course, Stage } from '@core/trail/course';
 import type { Effort } from '@core/trail/stretch';
@@ -6,7 +7,9 @@ import type { StageReport } from '@state/follow/stage';
 import { useHeightUnit } from '@state/settings';
 import { ActionButton } from '@ui/ActionButton';
 import { Figure, FigureRow } from '@ui/Figure';
+import { timeText } from '../sheet/poiWords';
 import { Remark } from '../sheet/Remark';
+import { useIsCramped } from '../sheet/useIsCramped';
 import { StageSilhouette } from './StageSilhouette';
 import { remarksOn } from './stageWords';
 
@@ -21,6 +24,7 @@ interface StageSummaryProps {
 export function StageSummary(props: StageSummaryProps): ReactElement {
   const { course, report, hasFix, onChooseDay } = props;
   const { stage, standing, alongM, left } = report;
+  const unit = useHeightUnit();
   const following = course.stages[stage.day.dayNo];
   const isDone = ['arrived', 'resting', 'past'].includes(standing.kind);
   const isPlaced = ['walking', 'back', 'beside'].includes(standing.kind);
@@ -35,7 +39,10 @@ export function StageSummary(props: StageSummaryProps): ReactElement {
         <>
           <EffortFigures effort={left} distanceLabel={isPlaced ? 'Left' : 'Distance'} />
           {stage.endM > stage.startM && (
-            <StageSilhouette line={course.line} stage={stage} alongM={isPlaced ? alongM : null} />
+            <View style={styles.profile}>
+              <StageSilhouette line={course.line} stage={stage} alongM={isPlaced ? alongM : null} />
+              <Figure isSmall label="Descent" value={heightText(left.descentM, unit)} />
+            </View>
           )}
         </>
       )}
@@ -55,13 +62,13 @@ export function StageSummary(props: StageSummaryProps): ReactElement {
 
 function EffortFigures(props: { effort: Effort; distanceLabel: string }): ReactElement {
   const unit = useHeightUnit();
-  const { distanceM, ascentM, descentM, hours } = props.effort;
+  const isCramped = useIsCramped();
+  const { distanceM, ascentM, hours } = props.effort;
   return (
     <FigureRow>
-      <Figure label={props.distanceLabel} value={distanceText(distanceM)} />
-      <Figure label="Climb" value={heightText(ascentM, unit)} />
-      {descentM > ascentM && <Figure label="Descent" value={heightText(descentM, unit)} />}
-      <Figure label="Time" value={hoursText(Math.max(hours, 1 / 12))} />
+      <Figure isSmall={isCramped} label={props.distanceLabel} value={distanceText(distanceM)} />
+      <Figure isSmall={isCramped} label="Climb" value={heightText(ascentM, unit)} />
+      <Figure isSmall={isCramped} label="Time" value={timeText(hours)} />
     </FigureRow>
   );
 }
@@ -78,3 +85,7 @@ function NextDay({ stage }: { stage: Stage }): ReactElement {
   const text = `Next day: ${stage.endM === stage.startM ? `rest at ${toName}` : walk}.`;
   return <Remark icon="weather-sunset-up" text={text} />;
 }
+
+const styles = StyleSheet.create({
+  profile: { flexDirection: 'row', alignItems: 'center', gap: 16 },
+});

@@ -4,10 +4,10 @@ import { Text, TouchableRipple } from 'react-native-paper';
 import { distanceText, heightText } from '@core/format/figures';
 import type { Upcoming } from '@core/trail/outlook';
 import { useHeightUnit } from '@state/settings';
-import { Glyph } from '@ui/Glyph';
 import { FONT_FAMILIES, TOUCH_TARGET, useTrekTheme } from '@ui/theme';
 import { LinkRow } from '../sheet/LinkRow';
-import { POI_LOOKS, WATER_WORDS } from '../sheet/poiWords';
+import { PoiSymbol } from '../sheet/PoiSymbol';
+import { TYPE_NAMES, WATER_WORDS } from '../sheet/poiWords';
 
 interface UpcomingProps {
   upcoming: Upcoming[];
@@ -31,14 +31,10 @@ export function UpcomingChips({ upcoming, onOpenPoi }: UpcomingProps): ReactElem
           style={[styles.chip, { backgroundColor: colors.background }]}
         >
           <View style={styles.chipContent}>
-            <Glyph
-              name={POI_LOOKS[type].icon}
-              color={type === 'water' ? colors.secondary : colors.primary}
-              size={20}
-            />
+            <PoiSymbol poi={poi} />
             <View>
               <Text variant="labelSmall" style={{ color: colors.onSurfaceVariant }}>
-                {POI_LOOKS[type].label}
+                {TYPE_NAMES[type]}
               </Text>
               <Text variant="titleSmall" style={styles.figure}>
                 {awayText(distanceM)}
@@ -62,7 +58,7 @@ export function UpcomingRows({ upcoming, onOpenPoi }: UpcomingProps): ReactEleme
         return (
           <LinkRow
             key={type}
-            icon={POI_LOOKS[type].icon}
+            symbol={<PoiSymbol poi={poi} />}
             title={poi.name}
             detail={laterDayNo ? `${about} · on day ${laterDayNo}` : about}
             onPress={() => onOpenPoi(poi.id)}
@@ -79,8 +75,8 @@ const styles = StyleSheet.create({
   chipContent: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: 8,
+    gap: 5,
+    paddingHorizontal: 6,
     paddingVertical: 4,
   },
   figure: { fontFamily: FONT_FAMILIES.bold, fontVariant: ['tabular-nums'] },

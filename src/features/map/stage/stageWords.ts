@@ -26,10 +26,10 @@ function standingRemark({ stage, standing }: StageReport, hasFix: boolean): Rema
   const { toName, fromName } = stage.day;
   switch (standing.kind) {
     case 'unplaced': {
-      const cause = hasFix ? 'Your position is too rough.' : 'No GPS position.';
+      const cause = hasFix ? 'Position too rough.' : 'No GPS position.';
       return {
         icon: 'crosshairs-question',
-        text: `${cause} This is the whole day from ${fromName}.`,
+        text: `${cause} Whole day from ${fromName}:`,
       };
     }
     case 'beside': {
