@@ -25,7 +25,8 @@ const WALKING_ZOOM = 14;
 const WORLD_DP = 512;
 const MARGIN_DP = 28;
 const FOOTER_DP = 32;
-const BUTTON_COLUMN_DP = 44;
+/** The corner that the buttons take, beyond the margin. */
+const BUTTONS = { widthDp: 44, heightDp: 220 };
 
 const clamp = (value: number, low: number, high: number): number =>
   Math.min(high, Math.max(low, value));
@@ -68,35 +69,19 @@ function centredOn(place: LonLat, camera: MapCamera, window: MapWindow): MapCame
   return placing(place, [0, (window.top - window.bottom) / 2], camera.zoom, camera.bearing);
 }
 
-/** The middle of an extent, and the zooms at which it is as wide and as tall as given. */
-function measured(
-  [west, south, east, north]: Extent,
-  width: number,
-  height: number,
-): { middle: LonLat; zooms: number[] } {
+/** Shows all of an extent in the uncovered part of the map, north up. */
+export function framing([west, south, east, north]: Extent, window: MapWindow): MapCamera {
   const [left, top] = toWorld([west, north]);
   const [right, bottom] = toWorld([east, south]);
-  return {
-    middle: toLonLat([(left + right) / 2, (top + bottom) / 2]),
-    zooms: [width / (right - left), height / (bottom - top)].map((size) =>
-      Math.log2(size / WORLD_DP),
-    ),
-  };
-}
-
-/** Shows all of an extent in the uncovered part of the map, north up. */
-function framing(extent: Extent, window: MapWindow): MapCamera {
-  const width = window.width - 2 * MARGIN_DP - BUTTON_COLUMN_DP;
-  const height = Math.max(80, window.height - window.top - window.bottom - 2 * MARGIN_DP);
-  const { middle, zooms } = measured(extent, width, height);
-  const zoom = clamp(Math.min(...zooms), MAP_ZOOMS.min, WALKING_ZOOM);
-  return placing(middle, [-BUTTON_COLUMN_DP / 2, (window.top - window.bottom) / 2], zoom, 0);
-}
-
-/** The first view: the heart of the region, filling the screen. */
-export function filling(region: Extent, window: MapWindow): MapCamera {
-  const { middle, zooms } = measured(region, window.width, window.height);
-  return { center: middle, zoom: Math.max(...zooms), bearing: 0 };
+  const room = Math.max(80, window.height - window.top - window.bottom - 2 * MARGIN_DP);
+  const sizeIn = (width: number): number => Math.min(width / (right - left), room / (bottom - top));
+  // An extent that stays below the buttons may use the whole width.
+  const fullWidth = window.width - 2 * MARGIN_DP;
+  const topEdge = window.top + MARGIN_DP + (room - sizeIn(fullWidth) * (bottom - top)) / 2;
+  const aside = topEdge < BUTTONS.heightDp ? BUTTONS.widthDp : 0;
+  const zoom = clamp(Math.log2(sizeIn(fullWidth - aside) / WORLD_DP), MAP_ZOOMS.min, WALKING_ZOOM);
+  const middle = toLonLat([(left + right) / 2, (top + bottom) / 2]);
+  return placing(middle, [-aside / 2, (window.top - window.bottom) / 2], zoom, 0);
 }
 
 /** Slides the map up just enough to lift a place clear of the bottom card. Null if it is clear. */

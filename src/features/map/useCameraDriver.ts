@@ -17,6 +17,11 @@ interface CameraDriver {
 
 const onMove = (camera: MapCamera): void => useMovingCamera.setState({ camera });
 
+function rest(camera: MapCamera): void {
+  onMove(camera);
+  useMapView.setState({ camera });
+}
+
 /** Keeps the aim in view as it moves and as cards come and go, and remembers where the map rests. */
 export function useCameraDriver(
   aim: MapAim | null,
@@ -43,15 +48,14 @@ export function useCameraDriver(
   });
   useEffect(() => pursue(), [aim, window]);
 
-  useEffect(() => onMove(firstCamera), [firstCamera]);
+  useEffect(() => rest(firstCamera), [firstCamera]);
 
   return {
     canvas,
     onMove,
     onSettle(camera) {
       destination.current = null;
-      onMove(camera);
-      useMapView.setState({ camera });
+      rest(camera);
     },
     turnNorth() {
       const upright = { ...heading(), bearing: 0 };

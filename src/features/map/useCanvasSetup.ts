@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { confined, filling, type MapWindow } from '@core/mapView/camera';
+import { extentOf, type Extent } from '@core/geo/coordinates';
+import { confined, framing, type MapWindow } from '@core/mapView/camera';
 import { useMapView } from '@state/mapView';
-import type { InstalledPack } from '@state/pack/installed';
+import { useInstalledPack, type InstalledPack } from '@state/pack/installed';
 import { useHeightUnit } from '@state/settings';
 import { useTrekTheme } from '@ui/theme';
 import type { CanvasPhase, CanvasSetup } from './canvas/canvasProps';
@@ -20,6 +21,11 @@ interface CanvasControl extends CanvasLife {
   retry: () => void;
 }
 
+function routesExtent(): Extent | null {
+  const { content } = useInstalledPack.getState();
+  return content && extentOf(content.routes.flatMap(({ geometry }) => geometry));
+}
+
 /** A new pack, theme or unit needs a new style, and so a new canvas, which opens where the old was. */
 export function useCanvasSetup(
   { archives, region: { bounds } }: InstalledPack,
@@ -31,7 +37,10 @@ export function useCanvasSetup(
   const key = [archives.map, isDark, unit, attempt].join();
 
   function begin(): CanvasLife {
-    const camera = confined(useMapView.getState().camera ?? filling(bounds, window), bounds);
+    const camera = confined(
+      useMapView.getState().camera ?? framing(routesExtent() ?? bounds, window),
+      bounds,
+    );
     return { key, setup: { archives, region: bounds, isDark, unit, camera }, phase: 'loading' };
   }
 

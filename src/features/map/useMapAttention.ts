@@ -3,14 +3,16 @@ import type { Extent } from '@core/geo/coordinates';
 import type { Fix } from '@core/location/fix';
 import type { MapAim } from '@core/mapView/camera';
 import type { Poi } from '@core/pack/poi';
+import { useFollowing } from '@state/follow/follow';
 import { useMapSubject } from '@state/mapSubject';
 import { useMapView } from '@state/mapView';
 import { useInstalledPack } from '@state/pack/installed';
+import { useStageExtent } from './useSubjectView';
 
 type OpenCard = { kind: 'layers' } | { kind: 'tapped' | 'spot'; poiId: string } | null;
 
 export interface MapAttention {
-  /** What the camera keeps in view: an opened place, else the subject, else the user. */
+  /** What the camera keeps in view: an opened place, else a subject or a stage, else the user. */
   aim: MapAim | null;
   isOnUser: boolean;
   poi: Poi | undefined;
@@ -24,7 +26,7 @@ export interface MapAttention {
 export function useMapAttention(fix: Fix | null, subjectExtent: Extent | undefined): MapAttention {
   const [card, setCard] = useState<OpenCard>(null);
   const [holdsPoi, setHoldsPoi] = useState(false);
-  const [holdsSubject, setHoldsSubject] = useState(true);
+  const [framed, setFramed] = useState<'subject' | 'stage' | null>('subject');
   const isKeepingCentred = useMapView((view) => view.isKeepingCentred);
   const pois = useInstalledPack((installed) => installed.content?.pois);
 
@@ -33,11 +35,23 @@ export function useMapAttention(fix: Fix | null, subjectExtent: Extent | undefin
       useMapSubject.subscribe(({ subject }) => {
         if (!subject) return;
         setCard(null);
-        setHoldsSubject(true);
+        setFramed('subject');
       }),
     [],
   );
 
+  useEffect(
+    () =>
+      useFollowing.subscribe(({ routeId }, before) => {
+        if (routeId === null || routeId === before.routeId) return;
+        setCard(null);
+        setFramed('stage');
+      }),
+    [],
+  );
+
+  const stageExtent = useStageExtent();
+  const extent = framed && { subject: subjectExtent, stage: stageExtent }[framed];
   const poi = useMemo(
     () => (card && 'poiId' in card ? pois?.find(({ id }) => id === card.poiId) : undefined),
     [card, pois],
@@ -46,8 +60,8 @@ export function useMapAttention(fix: Fix | null, subjectExtent: Extent | undefin
     if (poi && holdsPoi && card && card.kind !== 'layers') {
       return { kind: card.kind, place: [poi.lon, poi.lat], accuracyM: null };
     }
-    return subjectExtent && holdsSubject ? { kind: 'extent', extent: subjectExtent } : null;
-  }, [poi, holdsPoi, card, subjectExtent, holdsSubject]);
+    return extent ? { kind: 'extent', extent } : null;
+  }, [poi, holdsPoi, card, extent]);
   const userAim = useMemo(
     (): MapAim | null =>
       fix && { kind: 'spot', place: [fix.lon, fix.lat], accuracyM: fix.accuracyM },
@@ -61,7 +75,7 @@ export function useMapAttention(fix: Fix | null, subjectExtent: Extent | undefin
 
   function keepOnUser(isOn: boolean): void {
     setHoldsPoi(false);
-    setHoldsSubject(false);
+    setFramed(null);
     if (isOn !== isKeepingCentred) useMapView.setState({ isKeepingCentred: isOn });
   }
 

@@ -2,6 +2,7 @@ import type { Href } from 'expo-router';
 import { useMemo } from 'react';
 import type { Extent } from '@core/geo/coordinates';
 import { routeView, trackView, type SubjectView } from '@core/mapView/subject';
+import { useFollowing } from '@state/follow/follow';
 import { useMapSubject } from '@state/mapSubject';
 import { useInstalledPack } from '@state/pack/installed';
 import { useTrackLines, useTracks } from '@state/tracks/tracks';
@@ -22,4 +23,15 @@ export function useSubjectView(region: Extent): LinkedSubject | null {
     const view = subject && content && routeView(content, subject.routeId, subject.dayNo);
     return view && { ...view, href: `/route/${subject.routeId}` };
   }, [subject, content, tracks, lines, region]);
+}
+
+/** Where today's stage of the followed route lies. */
+export function useStageExtent(): Extent | undefined {
+  const routeId = useFollowing((following) => following.routeId);
+  const dayNo = useFollowing((following) => following.dayNo);
+  const content = useInstalledPack((installed) => installed.content);
+  return useMemo(
+    () => (content && routeId ? routeView(content, routeId, dayNo)?.extent : undefined),
+    [content, routeId, dayNo],
+  );
 }

@@ -79,7 +79,7 @@ export function LayersCard({ region, onClose }: LayersCardProps): ReactElement {
         </View>
         <MapKey />
         <Text variant="bodySmall" style={{ color: colors.onSurfaceVariant }}>
-          {[date, ...region.credits].filter(Boolean).join('\n')}
+          {['“c.” marks an estimated height.', date, ...region.credits].filter(Boolean).join('\n')}
         </Text>
       </ScrollView>
     </View>

@@ -16,6 +16,11 @@ const LINES = {
     ['routeEdge', 6],
     ['route', 4],
   ],
+  routeOnRoad: [
+    ['routeEdge', 6],
+    ['route', 4],
+    ['routeCore', 1.5],
+  ],
   gpx: [['track', 4]],
   footpath: [['path', 2, '6 3']],
   road: [
@@ -57,8 +62,10 @@ export function KeySymbol({ name }: { name: KeySymbolName }): ReactElement {
 const ENTRIES: [KeySymbolName, string][] = [
   ['footpath', 'Footpath'],
   ['road', 'Jeep road'],
+  ['routeOnRoad', 'Trail on a road'],
   ['gpx', 'Your GPX track'],
   ['checkpoint', 'Checkpoint'],
+  ['spring', 'Spring'],
   ['station', 'Water station'],
   ['stream', 'Stream, treat first'],
   ['health', 'Health post'],
