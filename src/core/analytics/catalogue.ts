@@ -46,7 +46,7 @@ export const CATALOGUE = {
     prop: { name: 'after', values: { pause: 'after a pause', failure: 'after a failure' } },
   },
   pack_check: {
-    records: 'What "Check for updates" found',
+    records: 'What “Check for updates” found',
     question: 'What does the update check find?',
     reason: 'Shows whether corrections to the map reach people.',
     prop: {
@@ -106,7 +106,7 @@ export const CATALOGUE = {
     prop: { name: 'part', values: { route: 'a whole route', day: 'one day' } },
   },
   route_follow: {
-    records: 'That you pressed "Follow this route", not on which',
+    records: 'That you pressed “Follow this route”, not on which',
     question: 'Are routes followed?',
     reason: 'Shows whether the stage card is worth more work.',
   },

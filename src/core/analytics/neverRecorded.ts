@@ -7,7 +7,7 @@ export const NEVER_RECORDED: readonly string[] = [
   'Anything you typed or imported: journal lines, amounts, notes, names, tracks',
   'Error messages',
   'Your phone’s model, language or time zone',
-  'Which screens you saw, or that you opened the app',
+  'When you opened the app, or your path through it',
   'The time or order of anything, or how often you did it',
   'An ID of any kind for you or your phone',
 ];

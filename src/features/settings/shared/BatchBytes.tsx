@@ -6,7 +6,7 @@ import { dayText } from '@core/format/calendar';
 import { GAP, useTrekTheme } from '@ui/theme';
 
 const STAGES: Record<WaitingBatch['stage'], string> = {
-  today: 'Held until tomorrow',
+  today: 'Held until midnight UTC',
   ready: 'Ready to send',
   frozen: 'Tried, and will be tried again',
 };

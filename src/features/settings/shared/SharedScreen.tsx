@@ -17,9 +17,9 @@ const NEVER: ListPoint[] = NEVER_RECORDED.map((text) => ({ text }));
 
 const HOW: ListPoint[] = [
   'Each item counts once a month, however often you do it.',
-  'Nothing leaves on the day that you do it. It goes on a later day, at a random moment, to our own server and nowhere else.',
+  'It waits until midnight UTC, which is 05:45 in Nepal. Then it joins whatever else is waiting and goes, at a random moment while the app is open, to our own server only.',
   `What cannot be sent within ${KEEP_DAYS} days is deleted.`,
-  'The server adds one to each count and discards the rest. Like any server it sees your internet address as the message arrives. It does not store it.',
+  'The server adds one to each count and discards the rest. Like any server it sees your internet address and the time as the message arrives. It stores neither.',
   'Until the month ends your phone remembers which items it has sent, so as not to send them twice.',
 ].map((text) => ({ text }));
 
