@@ -24,9 +24,11 @@ const VALLEY_ZOOM = 12;
 const WALKING_ZOOM = 14;
 const WORLD_DP = 512;
 const MARGIN_DP = 28;
+/** Wider, to leave room for the names of the outermost villages. */
+const SIDE_MARGIN_DP = 52;
 const FOOTER_DP = 32;
 /** The corner that the buttons take, beyond the margin. */
-const BUTTONS = { widthDp: 44, heightDp: 220 };
+const BUTTONS = { widthDp: 20, heightDp: 220 };
 
 const clamp = (value: number, low: number, high: number): number =>
   Math.min(high, Math.max(low, value));
@@ -73,15 +75,15 @@ function centredOn(place: LonLat, camera: MapCamera, window: MapWindow): MapCame
 export function framing([west, south, east, north]: Extent, window: MapWindow): MapCamera {
   const [left, top] = toWorld([west, north]);
   const [right, bottom] = toWorld([east, south]);
-  const room = Math.max(80, window.height - window.top - window.bottom - 2 * MARGIN_DP);
+  const room = Math.max(80, window.height - window.top - window.bottom - FOOTER_DP - 2 * MARGIN_DP);
   const sizeIn = (width: number): number => Math.min(width / (right - left), room / (bottom - top));
   // An extent that stays below the buttons may use the whole width.
-  const fullWidth = window.width - 2 * MARGIN_DP;
+  const fullWidth = window.width - 2 * SIDE_MARGIN_DP;
   const topEdge = window.top + MARGIN_DP + (room - sizeIn(fullWidth) * (bottom - top)) / 2;
   const aside = topEdge < BUTTONS.heightDp ? BUTTONS.widthDp : 0;
   const zoom = clamp(Math.log2(sizeIn(fullWidth - aside) / WORLD_DP), MAP_ZOOMS.min, WALKING_ZOOM);
   const middle = toLonLat([(left + right) / 2, (top + bottom) / 2]);
-  return placing(middle, [-aside / 2, (window.top - window.bottom) / 2], zoom, 0);
+  return placing(middle, [-aside / 2, (window.top - window.bottom - FOOTER_DP) / 2], zoom, 0);
 }
 
 /** Slides the map up just enough to lift a place clear of the bottom card. Null if it is clear. */

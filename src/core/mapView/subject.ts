@@ -9,6 +9,7 @@ import type { SavedTrack } from '../tracks/storedTrack';
 export interface SubjectView {
   title: string;
   detail: string;
+  isOffMap?: boolean;
   extent: Extent;
   shape: FeatureCollection;
 }
@@ -37,9 +38,8 @@ export function trackView(
   lines: FeatureCollection,
   region: Extent,
 ): SubjectView {
-  const detail = overlapOf(extent, region)
-    ? `GPX track, ${distanceText(distanceKm * 1000)}`
-    : 'Outside offline map';
+  const isOffMap = !overlapOf(extent, region);
+  const detail = isOffMap ? 'Outside offline map' : `GPX track, ${distanceText(distanceKm * 1000)}`;
   const features = lines.features.filter(({ properties }) => properties?.id === id);
-  return { title: name, detail, extent, shape: { ...lines, features } };
+  return { title: name, detail, isOffMap, extent, shape: { ...lines, features } };
 }

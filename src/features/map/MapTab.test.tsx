@@ -44,6 +44,7 @@ jest.mock('@maplibre/maplibre-react-native', () => {
     NativeModules[`MLRN${name}Module`] = {
       onLog: () => ({ remove() {} }),
       setStop: jest.fn(),
+      getZoom: async () => 13,
       queryRenderedFeaturesWithBounds: jest.fn(),
     };
   }

@@ -1,7 +1,8 @@
 import { useIsFocused } from 'expo-router';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { chosenPlace } from '@core/mapView/tap';
 import { track } from '@state/analytics/analytics';
 import { askForLocation, usePosition } from '@state/location/position';
 import { useMapLayers } from '@state/mapView';
@@ -53,9 +54,12 @@ export function RegionMap({ pack, width, height }: RegionMapProps): ReactElement
     if (isOff) void askForLocation();
   }
 
-  function onTap(poiId: string | null): void {
-    if (poiId !== null) track('place_open');
-    attention.open(poiId === null ? null : { kind: 'tapped', poiId });
+  const lastTapped = useRef<string[]>([]);
+  function onTap(tapped: string[]): void {
+    const poiId = chosenPlace(tapped, lastTapped.current, attention.poi?.id);
+    lastTapped.current = tapped;
+    if (poiId) track('place_open');
+    attention.open(poiId ? { kind: 'tapped', poiId } : null);
   }
 
   return (

@@ -22,8 +22,8 @@ interface CanvasControl extends CanvasLife {
 }
 
 function routesExtent(): Extent | null {
-  const { content } = useInstalledPack.getState();
-  return content && extentOf(content.routes.flatMap(({ geometry }) => geometry));
+  const points = useInstalledPack.getState().content?.routes.flatMap(({ geometry }) => geometry);
+  return points?.length ? extentOf(points) : null;
 }
 
 /** A new pack, theme or unit needs a new style, and so a new canvas, which opens where the old was. */

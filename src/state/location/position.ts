@@ -7,9 +7,10 @@ import type { Fix } from '@core/location/fix';
 import {
   NO_POSITION,
   watchPositionState,
+  type GpsAccess,
   type PositionState,
 } from '@core/location/positionWatcher';
-import { gps } from '@data/location/gps';
+import { gps, openLocationSettings } from '@data/location/gps';
 
 const usePositionState = create<PositionState>(() => NO_POSITION);
 
@@ -36,8 +37,17 @@ export function askForLocation(): Promise<void> {
   return gps.askPermission().catch(() => undefined);
 }
 
+const accessNow = (): Promise<GpsAccess | null> => gps.access().catch(() => null);
+
 async function askIfNeverAsked(): Promise<void> {
-  if ((await gps.access().catch(() => null)) === 'unasked') await askForLocation();
+  if ((await accessNow()) === 'unasked') await askForLocation();
+}
+
+/** Resolves to false if the user must find the settings alone. */
+export async function leadToLocationSettings(): Promise<boolean> {
+  // iOS lists no location setting for an app that has never asked.
+  await askIfNeverAsked();
+  return (await accessNow()) === 'precise' || openLocationSettings();
 }
 
 /**

@@ -24,7 +24,7 @@ import { OVERLAY_SOURCES, TAPPABLE_LAYER_IDS } from '@core/map/overlays';
 import { MAP_ZOOMS } from '@core/map/style';
 import type { MapCamera } from '@core/mapView/camera';
 import { NO_SHAPES } from '@core/mapView/shapes';
-import { tappedPlaceId } from '@core/mapView/tap';
+import { tappedPlaces } from '@core/mapView/tap';
 import { layerSwitches, SHAPE_NAMES, wholeStyle } from '@core/mapView/wholeStyle';
 import { layOutGlyphs } from '@data/map/glyphFolder';
 import { MOVE_MS, type CanvasProps } from './canvasProps';
@@ -63,12 +63,10 @@ export function MapCanvas({ ref, shown, shapes, ...props }: CanvasProps): ReactE
   );
 
   const onPress: MapProps['onPress'] = async ({ nativeEvent: { point, lngLat } }) => {
-    const poiId = await tappedPlaceId(
-      point,
-      lngLat,
-      (box) => map.current?.queryRenderedFeatures(box, { layers: TAPPABLE_LAYER_IDS }) ?? [],
-    );
-    props.onTap(poiId);
+    const view = map.current!;
+    const tap = { point, place: lngLat, zoom: await view.getZoom() };
+    const layers = TAPPABLE_LAYER_IDS;
+    props.onTap(await tappedPlaces(tap, (box) => view.queryRenderedFeatures(box, { layers })));
   };
 
   if (!mapStyle) return null;

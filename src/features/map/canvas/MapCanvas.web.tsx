@@ -11,7 +11,7 @@ import {
 } from 'react';
 import { OVERLAY_SOURCES, TAPPABLE_LAYER_IDS } from '@core/map/overlays';
 import type { MapCamera } from '@core/mapView/camera';
-import { tappedPlaceId } from '@core/mapView/tap';
+import { tappedPlaces } from '@core/mapView/tap';
 import { layerSwitches, SHAPE_NAMES } from '@core/mapView/wholeStyle';
 import { MOVE_MS, type CanvasProps } from './canvasProps';
 import { openGlMap } from './openGlMap.web';
@@ -47,10 +47,11 @@ export function MapCanvas({ ref, shown, shapes, ...props }: CanvasProps): ReactE
       opened.on('move', () => latest().onMove(cameraOf(opened)));
       opened.on('moveend', () => latest().onSettle(cameraOf(opened)));
       opened.on('click', async ({ point, lngLat }) => {
-        const poiId = await tappedPlaceId([point.x, point.y], lngLat.toArray(), (box) =>
-          opened.queryRenderedFeatures(box, { layers: TAPPABLE_LAYER_IDS }),
+        const poiIds = await tappedPlaces(
+          { point: [point.x, point.y], place: lngLat.toArray(), zoom: opened.getZoom() },
+          (box) => opened.queryRenderedFeatures(box, { layers: TAPPABLE_LAYER_IDS }),
         );
-        latest().onTap(poiId);
+        latest().onTap(poiIds);
       });
     }
     const opening = openGlMap(container.current!, setup, latest().shown);

@@ -27,5 +27,5 @@ export interface CanvasProps {
   onGesture: () => void;
   onMove: (camera: MapCamera) => void;
   onSettle: (camera: MapCamera) => void;
-  onTap: (poiId: string | null) => void;
+  onTap: (poiIds: string[]) => void;
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 import { monthText } from '@core/format/calendar';
 import type { ShownLayers } from '@core/mapView/wholeStyle';
@@ -62,9 +62,10 @@ interface LayersCardProps {
 
 export function LayersCard({ region, onClose }: LayersCardProps): ReactElement {
   const { colors } = useTrekTheme();
+  const maxHeight = useWindowDimensions().height * 0.56;
   const date = region.dataDate && `Map data of ${monthText(region.dataDate)}.`;
   return (
-    <View style={[styles.card, FLOATING, { backgroundColor: colors.surface }]}>
+    <View style={[styles.card, FLOATING, { maxHeight, backgroundColor: colors.surface }]}>
       <View style={[styles.row, styles.header]}>
         <Text role="heading" variant="titleLarge" style={styles.fill}>
           Layers

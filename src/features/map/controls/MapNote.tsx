@@ -4,7 +4,7 @@ import { Text, TouchableRipple } from 'react-native-paper';
 import { Glyph, type GlyphName } from '@ui/Glyph';
 import { CORNER, GAP, TOUCH_TARGET, useTrekTheme } from '@ui/theme';
 import { useTone } from '@ui/tone';
-import { FLOATING } from './floating';
+import { FLOATING, LARGE_TEXT } from './floating';
 
 interface MapNoteProps {
   icon: GlyphName;
@@ -24,9 +24,13 @@ export function MapNote(props: MapNoteProps): ReactElement {
   const { fill, ink } = isCaution ? caution : { fill: colors.surface, ink: colors.onSurface };
   const content = (
     <View style={[styles.content, trailing !== undefined && styles.beforeTrailing]}>
-      {textScale <= 1.3 && <Glyph name={icon} color={ink} />}
+      {textScale < LARGE_TEXT && <Glyph name={icon} color={ink} />}
       <View style={styles.shrink}>
-        <Text variant="titleSmall" aria-live="polite" style={{ color: ink }}>
+        <Text
+          variant="titleSmall"
+          aria-live={isCaution ? 'polite' : undefined}
+          style={{ color: ink }}
+        >
           {title}
         </Text>
         {detail && (

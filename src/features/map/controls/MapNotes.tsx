@@ -7,8 +7,9 @@ import type { PackRegion } from '@core/pack/region';
 import { useMapSubject } from '@state/mapSubject';
 import { useHeightUnit } from '@state/settings';
 import { GlyphButton } from '@ui/GlyphButton';
+import { useTrekTheme } from '@ui/theme';
 import type { LinkedSubject } from '../useSubjectView';
-import { SHADOW_ROOM } from './floating';
+import { LARGE_TEXT, SHADOW_ROOM } from './floating';
 import { MapNote } from './MapNote';
 import { PositionNote } from './PositionNote';
 
@@ -24,6 +25,7 @@ interface MapNotesProps {
 /** The messages at top left. They scroll when large text leaves too little room. */
 export function MapNotes(props: MapNotesProps): ReactElement {
   const { region, position, subject, onRetry, onHeight } = props;
+  const { textScale } = useTrekTheme();
   const unit = useHeightUnit();
   return (
     <ScrollView
@@ -49,7 +51,8 @@ export function MapNotes(props: MapNotesProps): ReactElement {
         <MapNote
           icon="map-marker-path"
           title={subject.title}
-          detail={subject.detail}
+          detail={subject.isOffMap || textScale < LARGE_TEXT ? subject.detail : null}
+          isCaution={subject.isOffMap}
           action={{ onPress: () => router.push(subject.href) }}
           trailing={
             <GlyphButton

@@ -1,13 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PositionReport } from '@core/location/positionReport';
-import { openLocationSettings } from '@data/location/gps';
-import { askForLocation } from '@state/location/position';
+import { askForLocation, leadToLocationSettings } from '@state/location/position';
 import { AskDialog } from '@ui/AskDialog';
 import { Figure } from '@ui/Figure';
 import type { GlyphName } from '@ui/Glyph';
 import { CORNER, GAP, useTrekTheme } from '@ui/theme';
-import { FLOATING } from './floating';
+import { FLOATING, LARGE_TEXT } from './floating';
 import { MapNote } from './MapNote';
 
 const ICONS: Record<Exclude<PositionReport['kind'], 'altitude'>, GlyphName> = {
@@ -19,9 +18,10 @@ const ICONS: Record<Exclude<PositionReport['kind'], 'altitude'>, GlyphName> = {
 };
 
 export function PositionNote({ kind, title, detail }: PositionReport): ReactElement {
-  const { colors } = useTrekTheme();
+  const { colors, textScale } = useTrekTheme();
   const [isExplaining, setExplaining] = useState(false);
   if (kind === 'altitude') {
+    if (textScale >= LARGE_TEXT) return <MapNote icon="altimeter" title={`Alt. ${title}`} />;
     return (
       <View style={[styles.altitude, FLOATING, { backgroundColor: colors.surface }]}>
         <Figure label="GPS altitude" value={title} isSmall />
@@ -30,7 +30,7 @@ export function PositionNote({ kind, title, detail }: PositionReport): ReactElem
   }
 
   const needsSettings = kind === 'off' || kind === 'approximate';
-  const openSettings = async (): Promise<void> => setExplaining(!(await openLocationSettings()));
+  const openSettings = async (): Promise<void> => setExplaining(!(await leadToLocationSettings()));
   return (
     <>
       <MapNote
