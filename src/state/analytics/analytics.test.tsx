@@ -13,13 +13,15 @@ import {
 } from './analytics';
 
 jest.mock('@data/db/open', () => {
-  const database = require('@test/sqlite').testDatabase();
+  const database = jest.requireActual('@test/sqlite').testDatabase();
   return { appDatabase: () => database };
 });
 jest.mock('@data/network/eventPost', () => ({
-  postBatch: jest.fn((_, body) => require('@test/usagePhone').echo(body)),
+  postBatch: jest.fn((_, body) => jest.requireActual('@test/usagePhone').echo(body)),
 }));
-jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
+jest.mock('expo-crypto', () => ({
+  getRandomValues: jest.requireActual('node:crypto').randomFillSync,
+}));
 
 const MINUTE = 60_000;
 const appBecomes = (state) =>
