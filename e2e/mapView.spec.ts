@@ -43,10 +43,11 @@ test('the camera stays near the region, turns back north and survives a new them
   expect(await cameraOf(page)).toEqual(camera);
 });
 
-test('a route is framed and highlighted, with a chip that opens and clears it', async ({
+test('a route is framed with a chip that opens and clears it; Follow frames the stage', async ({
   page,
 }) => {
-  const route = openPack(SAMPLE_PACK_DIR).content.routes.find(({ id }) => id === 'poon-hill')!;
+  const { routes, days } = openPack(SAMPLE_PACK_DIR).content;
+  const route = routes.find(({ id }) => id === 'poon-hill')!;
   await downloadPack(page);
   await lookAt(page, 84.4, 28.3, 14);
   await openTab(page, 'Routes');
@@ -62,6 +63,14 @@ test('a route is framed and highlighted, with a chip that opens and clears it', 
   await button(page, 'Back').click();
   await button(page, `Clear ${route.name}`).click();
   await expect.poll(() => renderedFeatures(page, { layer: 'highlight' })).toEqual([]);
+
+  await lookAt(page, 84.4, 28.3, 14);
+  await openTab(page, 'Routes');
+  await shown(page, route.name).first().click();
+  await button(page, 'Follow this route').click();
+  const firstDay = days.find(({ routeId }) => routeId === route.id)!;
+  await expect.poll(() => isInView(page, route.geometry.slice(0, firstDay.endIndex))).toBe(true);
+  expect(await renderedFeatures(page, { layer: 'highlight' })).not.toEqual([]);
 });
 
 test('every control is whole and thumb-sized at 320 px and 200% text', async ({ page }) => {
@@ -81,4 +90,19 @@ test('every control is whole and thumb-sized at 320 px and 200% text', async ({ 
     const { width, height } = (await control.boundingBox())!;
     expect(Math.min(width, height)).toBeGreaterThanOrEqual(48);
   }
+});
+
+test('a map that cannot be drawn says so, and can be tried again', async ({ page }) => {
+  await page.addInitScript(() => {
+    const { getContext } = HTMLCanvasElement.prototype;
+    HTMLCanvasElement.prototype.getContext = () => null;
+    Object.assign(window, {
+      mendGraphics: () => (HTMLCanvasElement.prototype.getContext = getContext),
+    });
+  });
+  await downloadPack(page);
+  await expect(shown(page, 'The map could not be drawn')).toBeVisible();
+  await page.evaluate('void mendGraphics()');
+  await button(page, /Try again/).click();
+  expect(await renderedFeatures(page, { layer: 'trail' })).not.toEqual([]);
 });

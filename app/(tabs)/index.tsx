@@ -1,1 +1,1 @@
-export { MapTab as default } from '@features/map/MapTab';
+export { MapHome as default } from '@features/map/MapHome';

@@ -11,7 +11,7 @@ export interface Fix {
 }
 
 /** A position as the system reports it. */
-export interface GpsReading {
+interface GpsReading {
   longitude: number;
   latitude: number;
   accuracy: number | null;
@@ -20,7 +20,7 @@ export interface GpsReading {
 }
 
 /** Android measures altitude from the ellipsoid, everything else from sea level. */
-export type AltitudeDatum = 'ellipsoid' | 'seaLevel';
+type AltitudeDatum = 'ellipsoid' | 'seaLevel';
 
 function seaLevelAltitude(reading: GpsReading, datum: AltitudeDatum): number | null {
   const { altitude, altitudeAccuracy } = reading;

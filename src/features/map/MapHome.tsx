@@ -6,7 +6,7 @@ import { usePreferences } from '@state/settings';
 import { NoRegion } from './NoRegion';
 import { RegionMap } from './RegionMap';
 
-export function MapTab(): ReactElement {
+export function MapHome(): ReactElement {
   const status = useInstalledPack((installed) => installed.status);
   const pack = useInstalledPack((installed) => installed.pack);
   const hasSeenFirstRun = usePreferences((preferences) => preferences.hasSeenFirstRun);

@@ -10,11 +10,11 @@ import { GLYPH_FILES, MAP_ICONS } from '@assets/mapAssets';
 import { useMapLayers, useMapView } from '@state/mapView';
 import { useInstalledPack } from '@state/pack/installed';
 import { createTheme } from '@ui/theme';
-import { MapTab } from './MapTab';
+import { MapHome } from './MapHome';
 
 jest.mock('expo-router', () => ({
   useIsFocused: () => true,
-  useFocusEffect: (effect) => require('react').useEffect(effect, [effect]),
+  useFocusEffect: (effect) => jest.requireActual('react').useEffect(effect, [effect]),
 }));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn(), sendIntent: jest.fn() }));
 jest.mock('@state/analytics/analytics', () => ({ track: jest.fn() }));
@@ -37,7 +37,7 @@ jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
   findNodeHandle: () => 1,
 }));
 jest.mock('@maplibre/maplibre-react-native', () => {
-  const { NativeModules } = require('react-native');
+  const { NativeModules } = jest.requireActual('react-native');
   const names =
     'Camera GeoJSONSource Images Location Log MapView Network Offline StaticMap TransformRequest VectorSource';
   for (const name of names.split(' ')) {
@@ -60,7 +60,7 @@ jest.mock('expo-location/build/ExpoLocation', () => ({
   addListener: jest.fn(() => ({ remove() {} })),
 }));
 
-const location = require('expo-location/build/ExpoLocation');
+const location = jest.requireMock('expo-location/build/ExpoLocation');
 const mockBundledGlyphs = new File(Paths.cache, 'bundled.pbf');
 const PASS = {
   id: 'la',
@@ -94,7 +94,7 @@ async function openMap() {
         theme={createTheme(false, { bySystem: 1, byTheme: 1 })}
         settings={{ icon: () => null }}
       >
-        <MapTab />
+        <MapHome />
       </PaperProvider>
     </SafeAreaProvider>,
   );
