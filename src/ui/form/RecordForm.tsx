@@ -4,6 +4,7 @@ import { ActionButton } from '../ActionButton';
 import { AskDialog } from '../AskDialog';
 import { Notice } from '../Notice';
 import { goBack, Page } from '../Page';
+import { useTrekTheme } from '../theme';
 import { useAttempt } from '../useAttempt';
 import { FormScroll } from './FormScroll';
 import { useLeaveGuard } from './useLeaveGuard';
@@ -52,11 +53,13 @@ export function RecordForm(props: RecordFormProps): ReactElement {
     });
   }
 
+  // The footer does not scroll, and in large text the advice would push the form off the screen.
+  const hasRoomToExplain = useTrekTheme().textScale <= 1.3;
   const footer = (
     <>
       {hasFailed && (
         <Notice tone="danger" title={FAILURES[job].title}>
-          {FAILURES[job].text}
+          {hasRoomToExplain ? FAILURES[job].text : undefined}
         </Notice>
       )}
       <ActionButton mode="contained" onPress={() => write('save', onSave)}>
