@@ -24,7 +24,13 @@ function cameraOf(map: GlMap): MapCamera {
 
 function Shape(props: { map: GlMap; id: string; data: FeatureCollection }): null {
   const { map, id, data } = props;
-  useEffect(() => void map.getSource<GeoJSONSource>(id)?.setData(data), [map, id, data]);
+  const isEmpty = useRef(true);
+  useEffect(() => {
+    // Even empty data costs a frame, and the first picture would wait for it.
+    if (isEmpty.current && data.features.length === 0) return;
+    isEmpty.current = data.features.length === 0;
+    void map.getSource<GeoJSONSource>(id)?.setData(data);
+  }, [map, id, data]);
   return null;
 }
 

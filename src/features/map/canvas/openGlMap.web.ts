@@ -2,6 +2,7 @@ import { Asset } from 'expo-asset';
 import * as gl from 'maplibre-gl';
 import { FileSource, PMTiles, Protocol } from 'pmtiles';
 import { GLYPH_FILES, MAP_ICONS } from '@assets/mapAssets';
+import type { MapIconName } from '@core/map/icons';
 import { MAP_ZOOMS } from '@core/map/style';
 import { confined } from '@core/mapView/camera';
 import { wholeStyle, type ShownLayers } from '@core/mapView/wholeStyle';
@@ -22,13 +23,6 @@ gl.setWorkerUrl('/maplibre/maplibre-gl-worker.mjs');
 // The worker loads while the database opens.
 gl.prewarm();
 
-async function loadIcon([name, module]: [string, number]): Promise<[string, HTMLImageElement]> {
-  const image = new Image();
-  image.src = assetUrl(module);
-  await image.decode();
-  return [name, image];
-}
-
 /** Reads the pack's archives from the browser's own storage. */
 export async function openGlMap(
   container: HTMLElement,
@@ -36,7 +30,6 @@ export async function openGlMap(
   shown: ShownLayers,
 ): Promise<gl.Map> {
   const { archives, region, camera } = setup;
-  const icons = Promise.all(Object.entries(MAP_ICONS).map(loadIcon));
   for (const file of await Promise.all(Object.values(archives).map(openArchive))) {
     protocol.add(new PMTiles(new FileSource(file)));
   }
@@ -61,8 +54,8 @@ export async function openGlMap(
     },
   });
   map.setMissingStyleImageResolver(async (name) => {
-    const image = new Map(await icons).get(name);
-    if (image && !map.hasImage(name)) map.addImage(name, image);
+    const { data } = await map.loadImage(assetUrl(MAP_ICONS[name as MapIconName]));
+    if (!map.hasImage(name)) map.addImage(name, data);
   });
   return map;
 }
