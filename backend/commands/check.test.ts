@@ -1,10 +1,9 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { strToU8, zipSync } from 'fflate';
 import { SAMPLE_PACK_DIR } from '@test/packs';
 import { place, recording, regionWith, sourcesOf, way } from '@test/routes/valley';
 import { scratchDir, trek } from '@test/trek';
-import { publishPack } from '../builder/packFile';
+import { publishPack, zipPack } from '../builder/packFile';
 import { buildRoutes } from '../builder/routes/buildRoutes';
 import { checkCommand } from './check';
 
@@ -15,19 +14,16 @@ async function valley() {
   const dir = regionWith([{ to: 'Middle' }, 'rest', { to: 'Head' }], { Middle: place(0, 3000) });
   const { routes, days } = await buildRoutes(sourcesOf(trail()), dir);
   const region = {
-    ...{ id: 'valley', name: 'Valley', bounds: [84, 28, 85, 29] },
-    ...{ credits: [], dataDate: null, isSample: false },
+    id: 'valley',
+    name: 'Valley',
+    bounds: [84, 28, 85, 29],
+    credits: [],
+    dataDate: null,
+    isSample: false,
   };
-  const json = (value) => strToU8(JSON.stringify(value));
+  const tiles = { map: new Uint8Array(200), terrain: new Uint8Array(200) };
   const pack = scratchDir();
-  publishPack(
-    pack,
-    zipSync({
-      'region.json': json(region),
-      'routes.json': json(routes),
-      'route-days.json': json(days),
-    }),
-  );
+  publishPack(pack, zipPack({ region, pois: [], routes, days }, tiles));
   return {
     pack,
     recordPath: join(dir, 'ground-checks.yaml'),

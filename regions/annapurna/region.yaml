@@ -10,7 +10,7 @@ points:
   - { name: Larkya La, kind: pass, at: [84.5206, 28.6645], heightM: 5100 }
   - { name: Poon Hill, kind: summit, at: [83.6895, 28.4001], heightM: 3210 }
   - { name: Annapurna Base Camp, kind: place, at: [83.8781, 28.5307], heightM: 4130 }
-  - { name: Mardi Himal Viewpoint, kind: place, at: [83.889, 28.4578], heightM: 4200 }
+  - { name: Mardi Himal Viewpoint, kind: summit, at: [83.889, 28.4578], heightM: 4200 }
   # The map data may name these in Devanagari only.
   - { name: Annapurna I, kind: summit, at: [83.8271, 28.5963], heightM: 8091 }
   - { name: Annapurna II, kind: summit, at: [84.1218, 28.535], heightM: 7937 }

@@ -1,11 +1,13 @@
 import { ClimbMeter } from '@core/geo/climb';
 import type { LinePoint, Located } from '@core/geo/coordinates';
+import { METRES_PER_DEGREE } from '@core/geo/distance';
 import type { GpxPoint } from '@core/gpx/readGpx';
 import { indexLine, nearestFoot } from '@core/trail/lineIndex';
 import { metresApart, pointsTowards } from '../../backend/builder/routes/line/geometry';
 import { readRecording } from '../../backend/builder/routes/recordings';
 
 const SAME_END_M = 400;
+const SAME_END_DEGREES = SAME_END_M / METRES_PER_DEGREE;
 const SAME_WAY = { withinM: 100, share: 0.8 };
 const MOVING_M_PER_S = 0.1;
 
@@ -31,7 +33,8 @@ function visitsTo(place: Located, trek: Fix[]): number[] {
   const visits: number[] = [];
   let least = Infinity;
   trek.forEach(({ point, startsDay }, index) => {
-    const metres = metresApart(point, place);
+    const isFar = Math.abs(point[1] - place[1]) > SAME_END_DEGREES;
+    const metres = isFar ? Infinity : metresApart(point, place);
     if (startsDay || metres > SAME_END_M) least = Infinity;
     if (metres > SAME_END_M || metres >= least) return;
     if (least !== Infinity) visits.pop();

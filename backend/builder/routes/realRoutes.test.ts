@@ -1,12 +1,14 @@
 import { climbOver } from '@core/geo/climb';
 import { lineMetres } from '@core/geo/distance';
 import { describeWithShared } from '@test/describeWithShared';
+import { openPack, REAL_PACK_DIR } from '@test/packs';
 import { compareWithPublished, compareWithTrek } from '@test/routes/accuracy';
 import { readTrek } from '@test/routes/recordedStages';
 import { sharedPath } from '@test/shared';
 import { REGION_DIR } from '../../paths';
 import { readRegion } from '../region';
 import { readSources } from '../sources/readSources';
+import { listSourceFiles } from '../sources/sourceFiles';
 import { buildRoutes } from './buildRoutes';
 import { checkWalks, recordOf } from './checks/checkWalks';
 import { readCheckRecord } from './checks/record';
@@ -15,22 +17,44 @@ import { metresApart } from './line/geometry';
 const CREDIT = 'GPS recording of a trek in spring 2024, published in elisectr/treks';
 
 const PUBLISHED_SLEEP_M = {
-  ...{ Bahundanda: 1310, Chamje: 1410, Dharapani: 1900, Chame: 2670, 'Upper Pisang': 3300 },
-  ...{ Manang: 3540, 'Yak Kharka': 4050, 'Thorong Phedi': 4525, Muktinath: 3700, Jomsom: 2720 },
-  ...{ Kalopani: 2530, Tatopani: 1200, Ghorepani: 2860, Nayapul: 1070, Ghandruk: 1940 },
-  ...{ Chhomrong: 2170, Bamboo: 2310, Deurali: 3200, 'Machhapuchhre Base Camp': 3700 },
-  ...{ 'Jhinu Danda': 1780, 'Shree Kharka': 4060, 'Tilicho Base Camp': 4150, Tadapani: 2630 },
-  ...{ 'Forest Camp': 2550, 'Low Camp': 2970, 'High Camp': 3550, Dobato: 3400, Khopra: 3660 },
+  Bahundanda: 1310,
+  Chamje: 1410,
+  Dharapani: 1900,
+  Chame: 2670,
+  'Upper Pisang': 3300,
+  Manang: 3540,
+  'Yak Kharka': 4050,
+  'Thorong Phedi': 4525,
+  Muktinath: 3700,
+  Jomsom: 2720,
+  Kalopani: 2530,
+  Tatopani: 1200,
+  Ghorepani: 2860,
+  Nayapul: 1070,
+  Ghandruk: 1940,
+  Chhomrong: 2170,
+  Bamboo: 2310,
+  Deurali: 3200,
+  'Machhapuchhre Base Camp': 3700,
+  'Jhinu Danda': 1780,
+  'Shree Kharka': 4060,
+  'Tilicho Base Camp': 4150,
+  Tadapani: 2630,
+  'Forest Camp': 2550,
+  'Low Camp': 2970,
+  'High Camp': 3550,
+  Dobato: 3400,
+  Khopra: 3660,
 };
 
 const shareAgreeing = (rows) => rows.filter(({ agrees }) => agrees).length / rows.length;
 
 describeWithShared('the Annapurna routes', () => {
-  let sources, built, trek;
+  let walks, built, trek;
   beforeAll(async () => {
-    sources = await readSources(sharedPath('annapurna'), readRegion().bounds);
-    built = await buildRoutes(sources);
-    trek = await readTrek(sources.walkFiles);
+    walks = listSourceFiles(sharedPath('annapurna')).walks;
+    built = openPack(REAL_PACK_DIR).content;
+    trek = await readTrek(walks);
   });
   const routeWithId = (id) => built.routes.find((route) => route.id === id);
 
@@ -100,6 +124,7 @@ describeWithShared('the Annapurna routes', () => {
   });
 
   test('with the recordings left out, terrain alone agrees on two days in three', async () => {
+    const sources = await readSources(sharedPath('annapurna'), readRegion().bounds);
     const rows = compareWithTrek(await buildRoutes({ ...sources, walkFiles: [] }), trek);
     expect(shareAgreeing(rows)).toBeGreaterThanOrEqual(2 / 3);
   });
@@ -113,7 +138,7 @@ describeWithShared('the Annapurna routes', () => {
   });
 
   test('the committed ground checks are what the recordings give', async () => {
-    const derived = recordOf(await checkWalks(sources.walkFiles, built), CREDIT);
+    const derived = recordOf(await checkWalks(walks, built), CREDIT);
     expect(readCheckRecord(REGION_DIR)).toEqual(derived);
   });
 });

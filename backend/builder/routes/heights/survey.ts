@@ -8,7 +8,7 @@ import type { Footprint, FootprintIndex } from '../recordings';
 import { reshapeByRecordings, type Station } from './recordedHeights';
 import { RiverHumps } from './riverHumps';
 import type { Reading } from './smooth';
-import { terrainProfile, terrainReading } from './terrain';
+import { terrainProfile, terrainReading, tieEnds } from './terrain';
 
 const PUBLISHED_REACH_M = 100;
 /** This close to a published pass or summit, nothing on the line is higher. */
@@ -65,10 +65,10 @@ export class HeightSurvey {
   }
 
   private heightsOfStretch(stations: readonly Station[]): readonly number[] {
-    const readings = stations.map(({ at, alongM }, index) =>
-      index === 0 || index === stations.length - 1
-        ? { alongM, heightM: this.spotHeight(at), errorM: 0 }
-        : { alongM, ...this.terrainAt(at) },
+    const readings = tieEnds(
+      stations.map(({ at, alongM }) => ({ alongM, ...this.terrainAt(at) })),
+      this.spotHeight(stations[0]!.at),
+      this.spotHeight(stations.at(-1)!.at),
     );
     return reshapeByRecordings(stations, terrainProfile(readings), this.prints);
   }

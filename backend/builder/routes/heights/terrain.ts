@@ -15,6 +15,7 @@ const HUMP_REACH_CELLS = 2.5;
 const HUMP_SHARE = 0.5;
 /** How much a path's height is expected to change over 100 m, in outline and in detail. */
 const WANDER_M = { outline: 10, detail: 30 };
+const TIE_FADES_OVER_M = 1000;
 
 const COMPASS = Array.from({ length: 8 }, (_, point) => (point * Math.PI) / 4);
 
@@ -36,6 +37,20 @@ export function terrainReading(
     heightM: centreM + SHARPENING * (centreM - aroundM) - HUMP_SHARE * humpM,
     errorM: FLAT_ERROR_M + ERROR_PER_METRE_OF_FALL * fallPerCellM + humpM,
   };
+}
+
+/** Pins both ends. The terrain's error there is shared by the ground nearby, or a spike would show. */
+export function tieEnds(readings: readonly Reading[], startM: number, endM: number): Reading[] {
+  const [first, last] = [readings[0]!, readings.at(-1)!];
+  const fadeM = Math.min(TIE_FADES_OVER_M, last.alongM - first.alongM) || 1;
+  const shift = (end: Reading, heightM: number, alongM: number): number =>
+    (heightM - end.heightM) * Math.max(0, 1 - Math.abs(alongM - end.alongM) / fadeM);
+  return readings.map((reading) => ({
+    alongM: reading.alongM,
+    heightM:
+      reading.heightM + shift(first, startM, reading.alongM) + shift(last, endM, reading.alongM),
+    errorM: reading === first || reading === last ? 0 : reading.errorM,
+  }));
 }
 
 /**
