@@ -3,7 +3,7 @@
 // An event's mere presence says something, so each one follows a tap of the user's and nothing
 // else: never a launch, a timer, a GPS fix, or anything reached from Safety.
 
-export interface CatalogueEntry {
+interface CatalogueEntry {
   /** What is recorded, in the user's words. */
   records: string;
   /** What the operator wants to know. */

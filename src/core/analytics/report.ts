@@ -17,7 +17,7 @@ interface ReportRow extends Omit<UsageEvent, 'json'> {
   phones: number | typeof TOO_FEW;
 }
 
-export interface MonthReport {
+interface MonthReport {
   month: string;
   events: ReportRow[];
 }

@@ -15,7 +15,7 @@ export interface UsageQueue {
   clear(): Promise<void>;
 }
 
-export interface ReporterPorts {
+interface ReporterPorts {
   queue: UsageQueue;
   /** Resolves to the parsed reply. */
   post(body: string, signal: AbortSignal): Promise<unknown>;

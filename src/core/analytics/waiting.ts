@@ -20,7 +20,7 @@ export interface WaitingBatch {
   stage: 'today' | 'ready' | 'frozen';
 }
 
-export interface PlannedBatch extends WaitingBatch {
+interface PlannedBatch extends WaitingBatch {
   month: string;
   events: string[];
 }
