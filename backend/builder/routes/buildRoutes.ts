@@ -19,7 +19,7 @@ const MARGIN_DEGREES = 0.03;
 
 /** Most of an extract's ways are town streets, far from any day's walk. */
 function waysNear(days: PlannedDay[], lines: OsmLine[]): OsmLine[] {
-  const boxes = days.map(({ waypoints }) => extentOf(waypoints.map(({ at }) => at)));
+  const boxes = days.map(({ pins }) => extentOf(pins.map(({ at }) => at)));
   return lines.filter(({ line }) => {
     const [west, south, east, north] = extentOf(line);
     return boxes.some(
@@ -41,7 +41,7 @@ async function dayMeasurer(
   const survey = new HeightSurvey(sources, prints, region.points);
   const measured = new Map<string, DayLine>();
   return (day, where) => {
-    const key = JSON.stringify(day.waypoints);
+    const key = JSON.stringify(day.pins);
     const line = measured.get(key) ?? measureDay(day, network, survey, where);
     measured.set(key, line);
     return line;

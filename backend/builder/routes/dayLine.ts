@@ -20,8 +20,8 @@ function shipped([lon, lat]: LonLat | LinePoint, heightM: number): LinePoint {
 }
 
 /** The sample pack's line: the named places, joined straight. */
-export function sketchDay({ waypoints }: PlannedDay): DayLine {
-  const places = waypoints.filter((waypoint) => waypoint.name !== undefined);
+export function sketchDay({ pins }: PlannedDay): DayLine {
+  const places = pins.filter((pin) => pin.name !== undefined);
   return {
     points: places.map((place) => shipped(place.at, place.aboutM)),
     places: places.map((place, index) => ({ place, index })),
@@ -30,12 +30,12 @@ export function sketchDay({ waypoints }: PlannedDay): DayLine {
 }
 
 export function measureDay(
-  { waypoints }: PlannedDay,
+  { pins }: PlannedDay,
   network: TrailNetwork,
   survey: HeightSurvey,
   where: string,
 ): DayLine {
-  const trace = traceDay(network, waypoints, where);
+  const trace = traceDay(network, pins, where);
   const heights = survey.heightsAlong(trace);
   const dense = trace.map(({ at }, index): LinePoint => [...at, heights[index]!]);
   const named = trace.flatMap(({ place }, index) => (place ? [index] : []));

@@ -42,13 +42,13 @@ const itinerarySchema = z.strictObject({
 export type Place = Required<z.infer<typeof placeSchema>>;
 
 /** A named place, or a bare position that only steers the line. */
-export type Waypoint = Place | { at: LonLat; name?: undefined };
+export type RoutePin = Place | { at: LonLat; name?: undefined };
 
 export interface PlannedDay {
   from: Place;
   to: Place;
   /** From `from` to `to`, both included. A rest day has only the one. */
-  waypoints: Waypoint[];
+  pins: RoutePin[];
   isAcclimatisation: boolean;
 }
 
@@ -94,15 +94,15 @@ function readItinerary(path: string, shared: Map<string, Place>, bounds: Extent)
   const planned = days.map((day, index): PlannedDay => {
     const where = `day ${index + 1}`;
     const from = here;
-    if (day === 'rest') return { from, to: from, waypoints: [from], isAcclimatisation: true };
+    if (day === 'rest') return { from, to: from, pins: [from], isAcclimatisation: true };
     const isDayWalk = 'dayWalk' in day;
-    const via = (isDayWalk ? day.dayWalk : day.via).map((point): Waypoint => {
+    const via = (isDayWalk ? day.dayWalk : day.via).map((point): RoutePin => {
       if (typeof point === 'string') return placeNamed(point, where);
       refuseOutside(bounds, point, `${path}: ${where}: [${point.join(', ')}]`);
       return { at: point };
     });
     if (!isDayWalk) here = placeNamed(day.to, where);
-    return { from, to: here, waypoints: [from, ...via, here], isAcclimatisation: isDayWalk };
+    return { from, to: here, pins: [from, ...via, here], isAcclimatisation: isDayWalk };
   });
   return { id, name, summary, days: planned };
 }

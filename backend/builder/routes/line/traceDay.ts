@@ -1,6 +1,6 @@
 import type { LonLat } from '@core/geo/coordinates';
 import { Refusal } from '../../../refusal';
-import type { Place, Waypoint } from '../itinerary';
+import type { Place, RoutePin } from '../itinerary';
 import { metresApart, pointsTowards } from './geometry';
 import type { Step, TrailNetwork } from './network';
 
@@ -21,15 +21,15 @@ export interface TracePoint {
 
 type Visit = Step & { place?: Place };
 
-const labelOf = ({ name, at }: Waypoint): string => name ?? `[${at.join(', ')}]`;
-const placeOf = (point: Waypoint): Place | undefined =>
+const labelOf = ({ name, at }: RoutePin): string => name ?? `[${at.join(', ')}]`;
+const placeOf = (point: RoutePin): Place | undefined =>
   point.name === undefined ? undefined : point;
 
-function nodeOf(network: TrailNetwork, waypoint: Waypoint, where: string): number {
-  const node = network.nodeNear(waypoint.at, FARTHEST_FROM_PATH_M);
+function nodeOf(network: TrailNetwork, pin: RoutePin, where: string): number {
+  const node = network.nodeNear(pin.at, FARTHEST_FROM_PATH_M);
   if (node !== undefined) return node;
   throw new Refusal(
-    `${where}: ${labelOf(waypoint)} is over ${FARTHEST_FROM_PATH_M} m from any mapped path.`,
+    `${where}: ${labelOf(pin)} is over ${FARTHEST_FROM_PATH_M} m from any mapped path.`,
   );
 }
 
@@ -51,7 +51,7 @@ function retraced(
 
 function visitsThrough(
   network: TrailNetwork,
-  [start, ...rest]: readonly Waypoint[],
+  [start, ...rest]: readonly RoutePin[],
   where: string,
 ): Visit[] {
   let from = start!;
@@ -83,13 +83,13 @@ function visitsThrough(
   return walked;
 }
 
-/** A day's line over the network, through each waypoint in turn. `where` names the day in errors. */
+/** A day's line over the network, through each pin in turn. `where` names the day in errors. */
 export function traceDay(
   network: TrailNetwork,
-  waypoints: readonly Waypoint[],
+  pins: readonly RoutePin[],
   where: string,
 ): TracePoint[] {
-  const walked = visitsThrough(network, waypoints, where);
+  const walked = visitsThrough(network, pins, where);
   return walked.flatMap(({ node, isRoad, place }, index): TracePoint[] => {
     const at = network.positions[node]!;
     const previous = network.positions[walked[index - 1]?.node ?? node]!;
