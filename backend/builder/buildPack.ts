@@ -17,6 +17,10 @@ import { buildTiles } from './tiles/buildTiles';
 export async function buildPack(outDir: string, sourcesDir: string | null): Promise<PackManifest> {
   const region = readRegion();
   const sources = sourcesDir === null ? null : await readSources(sourcesDir, region.bounds);
+  if (sources) {
+    const features = Object.values(sources.osm).reduce((sum, list) => sum + list.length, 0);
+    reportProgress(`Read ${countText(features, 'map feature')} and the terrain from ${sourcesDir}`);
+  }
 
   reportProgress('Routing the treks');
   const { routes, days } = await buildRoutes(sources);

@@ -20,6 +20,7 @@ const isShut = oneOf('no', 'private');
 
 // In Nepal a "hotel" may only serve food, so that word alone does not promise a bed.
 const NAMES_A_LODGE = /lodge|guest ?-?house|home ?stay/i;
+const NAMES_OTHER_CARE = /\b(dental|vet|veterinary|animal|child ?care)\b/i;
 const NAMES_A_CHECKPOINT = /\bcheck(\b|po)/i;
 
 function waterKindOf(tags: Tags): 'spring' | 'tap' | null {
@@ -41,7 +42,7 @@ function kindsOf(tags: Tags): Pick<Candidate, 'type' | 'waterKind'>[] {
     pass: tags.mountain_pass === 'yes' || tags.natural === 'saddle',
     village: isSettlement(tags.place) && name !== ' ',
     checkpoint: canCheck && NAMES_A_CHECKPOINT.test(name),
-    health: isClinic(tags.amenity) || isClinic(tags.healthcare),
+    health: (isClinic(tags.amenity) || isClinic(tags.healthcare)) && !NAMES_OTHER_CARE.test(name),
     helipad: tags.aeroway === 'helipad' || tags.emergency === 'landing_site',
   };
   const types = (Object.keys(kinds) as Candidate['type'][]).filter((type) => kinds[type]);

@@ -1,9 +1,13 @@
 import { createReadStream } from 'node:fs';
+import { basename } from 'node:path';
 import { pipeline, type TransformCallback } from 'node:stream';
 import { inflateSync } from 'node:zlib';
 import { OSMTransform, parse } from 'osm-pbf-parser-node';
 import { Refusal } from '../../../refusal';
+import { reportProgress } from '../../progress';
 import type { Tags } from '../model';
+
+const OBJECTS_PER_REPORT = 5e6;
 
 export interface RawNode {
   type: 'node';
@@ -70,6 +74,8 @@ export class PbfFile {
   /** With `wanted`, blocks that are known to lack that type are not decoded again. */
   async *blocks(wanted?: RawEntity['type']): AsyncGenerator<RawEntity[]> {
     let blockNo = 0;
+    let count = 0;
+    let reportAt = OBJECTS_PER_REPORT;
     for await (const part of partsOf(this.path)) {
       if (Array.isArray(part)) continue;
       const known = this.typesInBlock[blockNo++];
@@ -79,6 +85,12 @@ export class PbfFile {
       let last: RawEntity['type'] | undefined;
       for (const { type } of entities) if (type !== last) types.add((last = type));
       this.typesInBlock[blockNo - 1] = types;
+      count += entities.length;
+      if (count >= reportAt) {
+        const doing = wanted ? `Fetching ${wanted}s beyond the region's edge from` : 'Reading';
+        reportProgress(`${doing} ${basename(this.path)}: ${reportAt / 1e6} million objects`);
+        reportAt += OBJECTS_PER_REPORT;
+      }
       yield entities;
     }
   }

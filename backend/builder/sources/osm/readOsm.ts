@@ -1,15 +1,12 @@
-import { basename } from 'node:path';
 import { utcDay } from '@core/format/calendar';
 import { type Extent, liesWithin } from '@core/geo/coordinates';
 import { metresBetween } from '@core/geo/distance';
 import { Refusal } from '../../../refusal';
-import { reportProgress } from '../../progress';
 import type { OsmData, OsmPoint } from '../model';
 import { assembleFeatures } from './features';
 import { NodeTable } from './nodeTable';
 import { PbfFile, type RawNode, type RawRelation, type RawWay } from './pbfFile';
 
-const BLOCKS_PER_REPORT = 1000;
 /** No edit moves most of a map this far. */
 const OTHER_PLACE_M = 1000;
 
@@ -23,8 +20,7 @@ class RegionCollector {
   constructor(private readonly bounds: Extent) {}
 
   async collect(file: PbfFile): Promise<void> {
-    const tally = { inside: 0, repeated: 0, elsewhere: 0, ways: 0, blocks: 0 };
-    reportProgress(`Reading ${basename(file.path)}`);
+    const tally = { inside: 0, repeated: 0, elsewhere: 0, ways: 0 };
     for await (const block of file.blocks()) {
       for (const entity of block) {
         if (entity.type === 'way') {
@@ -42,13 +38,12 @@ class RegionCollector {
           if (movedM > OTHER_PLACE_M) tally.elsewhere++;
         }
       }
-      if (++tally.blocks % BLOCKS_PER_REPORT === 0) reportProgress(`  ${tally.blocks} blocks`);
-    }
-    if (tally.inside === 0) {
-      throw new Refusal(`${file.path}: it lies outside the region (${this.bounds.join(', ')}).`);
     }
     if (tally.ways === 0) {
       throw new Refusal(`${file.path}: the file is cut off: it ends before its paths and roads.`);
+    }
+    if (tally.inside === 0) {
+      throw new Refusal(`${file.path}: it lies outside the region (${this.bounds.join(', ')}).`);
     }
     if (tally.elsewhere > tally.repeated / 2) {
       throw new Refusal(
@@ -104,7 +99,6 @@ async function seek<Entity extends RawNode | RawWay>(
 ): Promise<void> {
   for (const file of files) {
     if (lacked.size === 0) return;
-    reportProgress(`Looking in ${basename(file.path)} for ${type}s beyond the region's edge`);
     for await (const block of file.blocks(type)) {
       for (const entity of block) {
         if (entity.type === type && lacked.delete(entity.id)) keep(entity as Entity);

@@ -1,8 +1,6 @@
-import { basename } from 'node:path';
 import { type Extent, liesWithin } from '@core/geo/coordinates';
 import { METRES_PER_DEGREE } from '@core/geo/distance';
 import { Refusal } from '../../../refusal';
-import { reportProgress } from '../../progress';
 import type { Relief } from '../model';
 import { readElevationFile } from './elevationFile';
 import { growIntoVoids, type HeightGrid, resampleInto } from './grid';
@@ -93,10 +91,7 @@ function reliefOver(mosaic: HeightGrid, cellMetres: Uint16Array): Relief {
 export async function readRelief(paths: string[], bounds: Extent): Promise<Relief> {
   const extent = bounds.map((side, i) => side + (i < 2 ? -1 : 1) * MARGIN_DEGREES) as Extent;
   const grids: HeightGrid[] = [];
-  for (const path of paths) {
-    reportProgress(`Reading ${basename(path)}`);
-    grids.push(await readElevationFile(path, extent));
-  }
+  for (const path of paths) grids.push(await readElevationFile(path, extent));
 
   const layers = layersOf(grids);
   const mosaic = emptyMosaic(layers.at(-1)![0]!, extent);

@@ -5,6 +5,7 @@ import type { PackContent } from '@core/pack/content';
 import type { TrekRoute } from '@core/pack/route';
 import { dayPlanOf } from '@core/planning/dayPlan';
 import { furtherFacts, headlineFacts } from '@core/planning/routeFacts';
+import { gradeOf } from '@core/routes/grade';
 import { useHeightUnit } from '@state/settings';
 import { ActionButton } from '@ui/ActionButton';
 import { EmptyPrompt } from '@ui/EmptyPrompt';
@@ -18,7 +19,7 @@ import { ProfilePanel } from '../profile/ProfilePanel';
 import { RouteTags } from '../RouteTags';
 import { SectionTitle } from '../SectionTitle';
 import { DayCard } from './DayCard';
-import { CheckPanel, GradePanel } from './Grounds';
+import { CheckPanel, OldCheckNotice } from './GroundCheck';
 import { RouteActions } from './RouteActions';
 
 function RouteDetail({ route, content }: { route: TrekRoute; content: PackContent }): ReactElement {
@@ -26,6 +27,7 @@ function RouteDetail({ route, content }: { route: TrekRoute; content: PackConten
   const days = useMemo(() => dayPlanOf(route, content.days), [route, content]);
   // The day cards start below the fold, so the top of the page does not wait for them.
   const listedDays = useDeferredValue(days, []);
+  const { reasons } = gradeOf({ highPointM: route.highPointM, days }, unit);
   const missedDays = route.lastCheckedMonth ? route.evidence?.missedDays : undefined;
   const actions = <RouteActions routeId={route.id} />;
   // Pinned, two large buttons would cover a third of the screen.
@@ -38,15 +40,18 @@ function RouteDetail({ route, content }: { route: TrekRoute; content: PackConten
       </Text>
       <RouteTags route={route} />
       <Text variant="bodyLarge">{route.summary}</Text>
+      <OldCheckNotice route={route} />
       {!hasFooter && actions}
       <Panel>
         <FactGrid facts={headlineFacts(route, unit)} kind="headline" />
         <Divider />
         <FactGrid facts={furtherFacts(route, days, unit)} kind="further" />
+        <Divider />
+        <Text variant="bodyMedium">
+          <Text variant="labelLarge">Why it is {route.difficulty}.</Text> {reasons.join(' ')}
+        </Text>
       </Panel>
       <ProfilePanel key={route.id} route={route} days={days} />
-      <GradePanel route={route} days={days} />
-      <CheckPanel route={route} />
       <SectionTitle title="Day by day" hint="Tap a day to see it on the map." />
       {listedDays.map((day) => (
         <DayCard
@@ -57,6 +62,7 @@ function RouteDetail({ route, content }: { route: TrekRoute; content: PackConten
           isUnchecked={missedDays?.includes(day.dayNo) ?? false}
         />
       ))}
+      {listedDays.length > 0 && <CheckPanel route={route} />}
       {content.routes.length > 1 && (
         <ActionButton icon="compare-horizontal" onPress={() => openComparison(route)}>
           Compare with another route

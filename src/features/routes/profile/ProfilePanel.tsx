@@ -70,20 +70,18 @@ export function ProfilePanel({ route, days }: ProfilePanelProps): ReactElement {
   });
   const dot = [styles.dot, { borderColor: colors.surface }];
   const blue = { backgroundColor: mapPalette(dark).position };
+  const reading = readingAt(profile, places, days, alongM);
+  // It hangs from the ridge, so that it never crosses a name.
   const rule = {
-    top: plot.top,
-    height: plot.bottom - plot.top,
+    top: yOf(plot, reading.heightM),
+    height: plot.bottom - yOf(plot, reading.heightM),
     backgroundColor: colors.route,
     transform: [{ translateX: xOf(plot, alongM) - 1 }],
   };
   const span = `${heightText(profile.lowM, unit)} to ${heightText(profile.highM, unit)}`;
   return (
     <Panel title="Elevation profile">
-      <Readout
-        reading={readingAt(profile, places, days, alongM)}
-        onBack={stepper('back')}
-        onOn={stepper('on')}
-      />
+      <Readout reading={reading} onBack={stepper('back')} onOn={stepper('on')} />
       <GestureDetector gesture={scrub} touchAction="pan-y">
         <View
           role="img"
