@@ -53,6 +53,7 @@ test('the rescue card gives the position and its age, until that is too old', as
   await page.clock.install();
   await page.goto('/help/rescue');
   await expect(shown(page, 'Location off')).toBeVisible();
+  await expect(button(page, 'Allow location')).toBeVisible();
   await expect(shown(page, 'Start down now')).toBeVisible();
 
   await setFix(page, { lon: 83.93876, lat: 28.79345, altitude: 5416 });

@@ -1,5 +1,4 @@
-import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { useState, type ReactElement } from 'react';
 import { Text } from 'react-native-paper';
 import { heightText } from '@core/format/figures';
 import type { Fix } from '@core/location/fix';
@@ -9,8 +8,7 @@ import {
   longitudeText,
   positionReport,
 } from '@core/safety/positionReport';
-import { openLocationSettings } from '@data/location/gps';
-import { usePosition } from '@state/location/position';
+import { leadToLocationSettings, usePosition } from '@state/location/position';
 import { useHeightUnit } from '@state/settings';
 import { Figure, FigureRow } from '@ui/Figure';
 import { Notice } from '@ui/Notice';
@@ -18,11 +16,6 @@ import { Panel } from '@ui/Panel';
 import { CopyButton } from './CopyButton';
 
 const FALLBACK = 'give the name of the nearest lodge or village.';
-// A page cannot open the browser's settings.
-const SETTINGS =
-  Platform.OS === 'web'
-    ? undefined
-    : { label: 'Open settings', onPress: () => void openLocationSettings() };
 
 function FixFigures({ fix, ageMs }: { fix: Fix; ageMs: number }): ReactElement {
   const unit = useHeightUnit();
@@ -44,11 +37,17 @@ function FixFigures({ fix, ageMs }: { fix: Fix; ageMs: number }): ReactElement {
 }
 
 export function RescuePosition(): ReactElement {
-  const { status, fix, staleMs, isApproximate } = usePosition({ askPermission: true });
+  const { status, fix, staleMs, isApproximate } = usePosition();
+  const [isLeftToUser, setLeftToUser] = useState(false);
+  // Only on a tap: the system's question must not cover the rescue steps unasked.
+  const allow = {
+    label: 'Allow location',
+    onPress: () => void leadToLocationSettings().then((isLed) => setLeftToUser(!isLed)),
+  };
   if (status === 'off') {
     return (
-      <Notice tone="caution" icon="crosshairs-off" title="Location off" action={SETTINGS}>
-        {`Switch it on to see your coordinates, or ${FALLBACK}`}
+      <Notice tone="caution" icon="crosshairs-off" title="Location off" action={allow}>
+        {`Switch it on ${isLeftToUser ? 'in your device’s settings' : 'to see your coordinates'}, or ${FALLBACK}`}
       </Notice>
     );
   }
@@ -63,7 +62,7 @@ export function RescuePosition(): ReactElement {
   return (
     <Panel title="Your position, to read out">
       {isApproximate && (
-        <Notice tone="caution" title="This may be kilometres out" action={SETTINGS}>
+        <Notice tone="caution" title="This may be kilometres out" action={allow}>
           Allow precise location for this app.
         </Notice>
       )}
