@@ -8,7 +8,7 @@ const SAME_WITHIN_M: Record<PoiType, [alike: number, nameless: number, always: n
   teahouse: [100, 20, 3],
   water: [150, 30, 10],
   pass: [1500, 300, 150],
-  village: [1200, 150, 30],
+  village: [1200, 150, 120],
   checkpoint: [150, 100, 60],
   health: [200, 60, 20],
   helipad: [40, 40, 40],

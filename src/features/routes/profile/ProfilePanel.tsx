@@ -71,10 +71,10 @@ export function ProfilePanel({ route, days }: ProfilePanelProps): ReactElement {
   const dot = [styles.dot, { borderColor: colors.surface }];
   const blue = { backgroundColor: mapPalette(dark).position };
   const reading = readingAt(profile, places, days, alongM);
-  // It hangs from the ridge, so that it never crosses a name.
+  // It hangs between the ridge and the day numbers, so that it crosses no text.
   const rule = {
     top: yOf(plot, reading.heightM),
-    height: plot.bottom - yOf(plot, reading.heightM),
+    height: plot.bottom - frame.fontSize - 3 - yOf(plot, reading.heightM),
     backgroundColor: colors.route,
     transform: [{ translateX: xOf(plot, alongM) - 1 }],
   };
