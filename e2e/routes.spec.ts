@@ -190,6 +190,7 @@ test.describe('on the sample pack, at 320 px and 200% text', () => {
 
 test.describe('with a route checked in 2024-10', () => {
   test.use({
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
     packDir: async ({}, use) => {
       const evidence = { covered: 0.94, missedDays: [1, 9], credits: ['A test walk'] };
       const dir = republishPack(SAMPLE_PACK_DIR, (content) => ({
