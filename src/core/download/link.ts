@@ -34,8 +34,9 @@ export class LinkGauge {
     return ((this.bytesPerSecond ?? 0) * this.delayMs * 1.25) / 1000;
   }
 
-  /** After a wait, which says nothing about speed. */
+  /** After a wait, which says nothing about speed. New connections will add their handshakes. */
   restart(): void {
+    this.delayMs = 0;
     this.samples = [];
   }
 
