@@ -48,21 +48,28 @@ export class BlockLedger {
   async scan(): Promise<void> {
     const { blockBytes, blocks } = this.pack.manifest;
     const perRead = Math.floor(READ_BYTES / blockBytes);
-    const buffer = new Uint8Array(this.startOf(perRead));
     const kept = new Set<number>();
     const pace = createPacer();
-    for (let first = 0; first < blocks.length; first += perRead) {
-      const offset = this.startOf(first);
-      const absent = await this.zip.readInto(buffer, offset);
-      const checks = blocks.slice(first, first + perRead).map(async (_, step) => {
-        const [start, end] = [this.startOf(first + step), this.startOf(first + step + 1)];
-        if (absent.some((span) => span.offset < end && start < span.offset + span.length)) return;
-        const bytes = buffer.subarray(start - offset, end - offset);
-        if (await this.isRight(first + step, bytes)) kept.add(first + step);
-      });
-      await Promise.all(checks);
-      await pace();
-    }
+    let next = 0;
+    const scanOn = async (): Promise<void> => {
+      const buffer = new Uint8Array(this.startOf(perRead));
+      while (next < blocks.length) {
+        const first = next;
+        next += perRead;
+        const offset = this.startOf(first);
+        const absent = await this.zip.readInto(buffer, offset);
+        const checks = blocks.slice(first, first + perRead).map(async (_, step) => {
+          const [start, end] = [this.startOf(first + step), this.startOf(first + step + 1)];
+          if (absent.some((span) => span.offset < end && start < span.offset + span.length)) return;
+          const bytes = buffer.subarray(start - offset, end - offset);
+          if (await this.isRight(first + step, bytes)) kept.add(first + step);
+        });
+        await Promise.all(checks);
+        if (next < blocks.length) await pace();
+      }
+    };
+    // Two at once, so that one reads while the other hashes: start-up waits for this.
+    await Promise.all([scanOn(), scanOn()]);
     this.kept = kept;
     this.mostHeldBytes = this.keptBytes;
   }
