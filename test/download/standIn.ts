@@ -31,7 +31,7 @@ export interface Answer {
   ending: 'end' | 'cut' | 'stall';
 }
 
-export const LOGIN_PAGE = Buffer.from('<!doctype html><title>Lodge Wi-Fi</title><form></form>');
+const LOGIN_PAGE = Buffer.from('<!doctype html><title>Lodge Wi-Fi</title><form></form>');
 
 export function publishedIn(dir: string): Published {
   const manifest = JSON.parse(readFileSync(join(dir, 'manifest.json'), 'utf8'));

@@ -4,7 +4,7 @@ import type { PackManifest } from '../pack/manifest';
 const BOOKKEEPING_BYTES = 65_536;
 
 /** Room for the places and routes in SQLite, or in an update for the journal of the old ones. */
-export function rowBytes({ contentBytes }: PackManifest): number {
+function rowBytes({ contentBytes }: PackManifest): number {
   return Math.ceil(contentBytes * 1.1) + 32_768;
 }
 

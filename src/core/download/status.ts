@@ -1,6 +1,6 @@
 import type { Problem } from './problem';
 
-export type PackState = 'none' | 'downloading' | 'paused' | 'ready' | 'failed' | 'updateAvailable';
+type PackState = 'none' | 'downloading' | 'paused' | 'ready' | 'failed' | 'updateAvailable';
 
 export interface PackStatus {
   /** False until start-up has looked at what is on the phone. */

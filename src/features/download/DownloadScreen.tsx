@@ -58,23 +58,32 @@ function Download(): ReactElement {
   // Once a download is under way, its figures and problems come before the introduction.
   const hasBegun = isUnderWay(status);
   const raised = { backgroundColor: colors.surface };
-  const pictureHeight = Math.min(window.height * 0.36, 300) + insets.top;
+  const isLargeText = textScale > 1.3;
+  const isBusy = hasBegun || status.problem !== null;
+  const pictureHeight = Math.min(window.height * (isLargeText ? 0.2 : 0.36), 300) + insets.top;
+  const openSafety = (): void => router.push('/help');
+  const panel = status.state !== 'ready' && <DownloadPanel status={status} />;
+  const isPanelFirst = isLargeText && isBusy;
   return (
     <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
       <ScrollView>
         <PassPicture height={pictureHeight} walked={hasBegun ? percentKept(status) / 100 : 1} />
         <View style={styles.content}>
+          {isPanelFirst && panel}
           <View style={styles.words}>
-            <Text role="heading" variant={textScale > 1.3 ? 'titleLarge' : 'headlineMedium'}>
+            <Text
+              role="heading"
+              variant={isLargeText || window.width < 360 ? 'titleLarge' : 'headlineMedium'}
+            >
               {title}
             </Text>
-            {((!hasBegun && !status.problem) || hasPack) && (
+            {(!isBusy || hasPack) && (
               <Text variant="bodyLarge" style={{ color: colors.onSurfaceVariant }}>
                 {text}
               </Text>
             )}
           </View>
-          {status.state !== 'ready' && <DownloadPanel status={status} />}
+          {!isPanelFirst && panel}
           {isFirstRun && <Consent />}
         </View>
       </ScrollView>
@@ -87,14 +96,19 @@ function Download(): ReactElement {
         </View>
       )}
       <View style={[styles.corner, { top: insets.top + 8, right: GAP }]}>
-        <ActionButton
-          icon="medical-bag"
-          isDanger
-          onPress={() => router.push('/help')}
-          style={raised}
-        >
-          Safety
-        </ActionButton>
+        {isLargeText ? (
+          <GlyphButton
+            icon="medical-bag"
+            label="Safety"
+            color={colors.error}
+            onPress={openSafety}
+            style={raised}
+          />
+        ) : (
+          <ActionButton icon="medical-bag" isDanger onPress={openSafety} style={raised}>
+            Safety
+          </ActionButton>
+        )}
       </View>
     </View>
   );
