@@ -12,14 +12,14 @@ const VISIT_M = 600;
 /** A place stays "next" until it is this far behind, so that GPS drift does not hide it. */
 const JUST_PASSED_M = 30;
 
-/** A place beside a route. One that is passed twice is two waypoints. */
-export interface Waypoint {
+/** A place beside a route. One that is passed twice is listed twice. */
+export interface Wayside {
   poi: Poi;
   alongM: number;
 }
 
 /** By type, in walking order. */
-export type Waypoints = Record<WaypointType, Waypoint[]>;
+export type Waypoints = Record<WaypointType, Wayside[]>;
 
 function reachOf(poi: Poi): number {
   // A stream is only of use where this route crosses it, and a station stands for its village.
@@ -55,10 +55,10 @@ export async function findWaypoints(line: TrailLine, pois: readonly Poi[]): Prom
 
 /** The first of some waypoints that a trekker will come to, walking with the route or against it. */
 export function nextWaypoint(
-  waypoints: readonly Waypoint[],
+  waypoints: readonly Wayside[],
   alongM: number,
   isBackward: boolean,
-): Waypoint | undefined {
+): Wayside | undefined {
   return isBackward
     ? waypoints.findLast((waypoint) => waypoint.alongM <= alongM + JUST_PASSED_M)
     : waypoints.find((waypoint) => waypoint.alongM >= alongM - JUST_PASSED_M);

@@ -42,8 +42,6 @@ export function RisingCard(props: RisingCardProps): ReactElement {
     onDismiss,
   });
   const overflows = summaryHeight + (isOpen ? moreHeight : 0) > viewHeight + 1;
-  // A mouse that is let go after a drag would otherwise press whatever it holds.
-  const pressability = { pointerEvents: isMoving ? 'none' : 'auto' } as const;
   const skin = [styles.card, FLOATING, { backgroundColor: colors.surface }];
   return (
     <Animated.View role="region" aria-label={label} style={[skin, cardStyle]}>
@@ -53,7 +51,7 @@ export function RisingCard(props: RisingCardProps): ReactElement {
           onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
         >
           <View style={[styles.grip, { backgroundColor: colors.outline }]} />
-          <View style={pressability}>{header}</View>
+          {header}
         </View>
       </GestureDetector>
       <Animated.View style={[styles.body, bodyStyle]}>
@@ -67,22 +65,20 @@ export function RisingCard(props: RisingCardProps): ReactElement {
             touchAction={overflows ? 'pan-y' : 'none'}
           >
             <View collapsable={false}>
-              <View style={pressability}>
-                <View
-                  style={children ? styles.part : undefined}
-                  onLayout={(event) => setSummaryHeight(event.nativeEvent.layout.height)}
-                >
-                  {children}
-                </View>
-                {(isOpen || isMoving) && (
-                  <View
-                    style={styles.part}
-                    onLayout={(event) => setMoreHeight(event.nativeEvent.layout.height)}
-                  >
-                    {more}
-                  </View>
-                )}
+              <View
+                style={children ? styles.part : undefined}
+                onLayout={(event) => setSummaryHeight(event.nativeEvent.layout.height)}
+              >
+                {children}
               </View>
+              {(isOpen || isMoving) && (
+                <View
+                  style={styles.part}
+                  onLayout={(event) => setMoreHeight(event.nativeEvent.layout.height)}
+                >
+                  {more}
+                </View>
+              )}
             </View>
           </GestureDetector>
         </ScrollView>
@@ -98,7 +94,15 @@ const styles = StyleSheet.create({
     borderTopRightRadius: 20,
     overflow: 'hidden',
   },
-  grip: { alignSelf: 'center', width: 36, height: 4, borderRadius: 2, marginTop: 6, opacity: 0.5 },
+  grip: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    borderRadius: 2,
+    marginTop: 6,
+    marginBottom: 4,
+    opacity: 0.5,
+  },
   body: { flexShrink: 1 },
   part: { paddingHorizontal: GUTTER, paddingBottom: GAP, gap: 8 },
 });

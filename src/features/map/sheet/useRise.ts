@@ -52,6 +52,11 @@ export function useRise({ low, high, isOpen, onOpenChange, onDismiss }: RiseOpti
     setMoving(false);
   };
 
+  // A mouse that is let go also clicks the header that it dragged, and the drag must win.
+  const releaseAfterClick = (releasedAt: number, velocityY: number): void => {
+    setTimeout(() => release(releasedAt, velocityY), 0);
+  };
+
   const createDrag = (): PanGesture =>
     Gesture.Pan()
       .activeOffsetY([-8, 8])
@@ -59,7 +64,7 @@ export function useRise({ low, high, isOpen, onOpenChange, onDismiss }: RiseOpti
       .onChange(({ changeY }) => {
         lift.set(Math.min(travel, Math.max(canDismiss ? -Infinity : 0, lift.get() - changeY)));
       })
-      .onEnd(({ velocityY }) => scheduleOnRN(release, lift.get(), velocityY));
+      .onEnd(({ velocityY }) => scheduleOnRN(releaseAfterClick, lift.get(), velocityY));
 
   const cardStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: Math.max(0, -lift.get()) }],
