@@ -5,7 +5,8 @@ import { BlockLedger } from './ledger';
 import type { InstalledRecord, PackPorts } from './ports';
 import { PackError, problemOf, type Problem } from './problem';
 import { bytesNeeded } from './space';
-import { unpackContent } from './unpack';
+import { takeJsonEntries, unpackContent } from './unpack';
+import type { ZipEntry } from './zipEntries';
 
 /** Hears of the usable pack: at start-up first without its content, so that the map can draw. */
 export type InstalledListener = (pack: InstalledRecord | null, content: PackContent | null) => void;
@@ -75,10 +76,12 @@ export class PackShelf {
 
   /** The old pack's folder stays until the next sweep, as the map may still be reading it. */
   async install(ledger: BlockLedger): Promise<void> {
-    const content = await this.verify(ledger).catch(async (error: unknown) => {
-      if (error instanceof PackError) await this.discardIncoming();
-      throw error;
-    });
+    const content = await this.verify(ledger)
+      .then(unpackContent)
+      .catch(async (error: unknown) => {
+        if (error instanceof PackError) await this.discardIncoming();
+        throw error;
+      });
     await this.ports.records.switchOver(content);
     const { folder, manifest } = ledger.pack;
     this.installed = { folder, manifest, region: content.region };
@@ -117,12 +120,12 @@ export class PackShelf {
     }
   }
 
-  private async verify(ledger: BlockLedger): Promise<PackContent> {
+  private async verify(ledger: BlockLedger): Promise<Map<string, ZipEntry>> {
     const { manifest } = ledger.pack;
     const zip = await ledger.readAll();
     const checksum = hexOf(await this.ports.sha256(zip));
     if (checksum !== manifest.checksum) throw new PackError({ kind: 'checksum' });
-    return unpackContent(zip, manifest);
+    return takeJsonEntries(zip, manifest);
   }
 
   /** A folder that will not go now is tried again next time, and stops nothing. */

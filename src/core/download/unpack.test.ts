@@ -2,7 +2,7 @@ import { strToU8, unzipSync, Zip, ZipPassThrough, zipSync } from 'fflate';
 import { madeUpPack } from '@test/download/madeUpPack';
 import { describePack } from '../../../backend/builder/packFile';
 import { joinBytes } from './bytes';
-import { unpackContent } from './unpack';
+import { takeJsonEntries, unpackContent } from './unpack';
 import { layoutOf } from './zipEntries';
 
 const PACK = madeUpPack(1, 2000);
@@ -15,7 +15,8 @@ function rezipped(changes, level = 6) {
     .map(([name, bytes]) => [name, [bytes, { level: name.endsWith('.pmtiles') ? 0 : level }]]);
   return zipSync(Object.fromEntries(entries));
 }
-const unpack = (zip) => unpackContent(zip, describePack(zip, 1));
+const unpack = async (zip, manifest = describePack(zip, 1)) =>
+  unpackContent(takeJsonEntries(zip, manifest));
 const refusal = (kind) => ({ problem: { kind } });
 
 test('reads arrays on one line or many, stored or deflated', async () => {
@@ -47,7 +48,7 @@ test.each([
 
 test('refuses a zip that is not laid out as its manifest says', async () => {
   for (const changes of [{ 'pois.json': null }, { 'pois.json': json([]) }]) {
-    await expect(unpackContent(rezipped(changes), PACK.manifest)).rejects.toMatchObject(
+    await expect(unpack(rezipped(changes), PACK.manifest)).rejects.toMatchObject(
       refusal('invalid'),
     );
   }

@@ -6,7 +6,7 @@ import { daysFitRoutes, RECORD_LISTS, REGION_ENTRY, type PackContent } from '../
 import { ARCHIVES, PACK_LIMITS, type PackManifest } from '../pack/manifest';
 import { regionSchema } from '../pack/region';
 import { PackError } from './problem';
-import { indexZip, layoutOf, type ZipEntry } from './zipEntries';
+import { indexZip, JSON_ENTRIES, layoutOf, type ZipEntry } from './zipEntries';
 
 /** Small, since a slice can inflate to a thousand times its size. */
 const SLICE_BYTES = 2048;
@@ -68,32 +68,45 @@ function isWholeArchive(archive: Uint8Array): boolean {
   ].every((end) => end <= archive.length);
 }
 
-async function readContent(zip: Uint8Array, manifest: PackManifest): Promise<PackContent> {
-  const { archives, contentBytes } = layoutOf(zip);
-  demand(contentBytes === manifest.contentBytes);
-  for (const archive of ARCHIVES) {
-    const { offset, length } = manifest.archives[archive];
-    demand(offset === archives[archive].offset && length === archives[archive].length);
-    demand(isWholeArchive(zip.subarray(offset, offset + length)));
+function asInvalid(error: unknown): never {
+  throw error instanceof PackError ? error : new PackError({ kind: 'invalid' });
+}
+
+/** Checks a zip against its manifest, and copies the JSON entries out so that the zip can be freed. */
+export function takeJsonEntries(zip: Uint8Array, manifest: PackManifest): Map<string, ZipEntry> {
+  try {
+    const { archives, contentBytes } = layoutOf(zip);
+    demand(contentBytes === manifest.contentBytes);
+    for (const archive of ARCHIVES) {
+      const { offset, length } = manifest.archives[archive];
+      demand(offset === archives[archive].offset && length === archives[archive].length);
+      demand(isWholeArchive(zip.subarray(offset, offset + length)));
+    }
+    const entryNamed = indexZip(zip);
+    const copyOf = (entry: ZipEntry): ZipEntry => ({
+      ...entry,
+      packed: new Uint8Array(entry.packed),
+    });
+    return new Map(JSON_ENTRIES.map((name) => [name, copyOf(entryNamed(name))]));
+  } catch (error) {
+    return asInvalid(error);
   }
-  const entryNamed = indexZip(zip);
+}
+
+async function readContent(entries: Map<string, ZipEntry>): Promise<PackContent> {
   const pace = createPacer();
-  const [region] = await recordsIn(entryNamed(REGION_ENTRY), regionSchema, pace);
+  const [region] = await recordsIn(entries.get(REGION_ENTRY)!, regionSchema, pace);
   demand(region !== undefined);
   const lists: Record<string, unknown[]> = {};
   for (const { key, entry, schema } of RECORD_LISTS) {
-    lists[key] = await recordsIn<unknown>(entryNamed(entry), schema, pace);
+    lists[key] = await recordsIn<unknown>(entries.get(entry)!, schema, pace);
   }
   const content = { region, ...lists } as PackContent;
   demand(daysFitRoutes(content));
   return content;
 }
 
-/** Checks a zip against its manifest and the shared schemas, and returns what is not tiles. */
-export async function unpackContent(zip: Uint8Array, manifest: PackManifest): Promise<PackContent> {
-  try {
-    return await readContent(zip, manifest);
-  } catch (error) {
-    throw error instanceof PackError ? error : new PackError({ kind: 'invalid' });
-  }
+/** Unpacks the JSON entries and checks them against the shared schemas. */
+export function unpackContent(entries: Map<string, ZipEntry>): Promise<PackContent> {
+  return readContent(entries).catch(asInvalid);
 }

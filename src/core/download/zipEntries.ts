@@ -3,7 +3,7 @@ import { RECORD_LISTS, REGION_ENTRY } from '../pack/content';
 import { archiveEntry, ARCHIVES, type PackManifest } from '../pack/manifest';
 
 const DEFLATED = 8;
-const JSON_ENTRIES = [REGION_ENTRY, ...RECORD_LISTS.map(({ entry }) => entry)];
+export const JSON_ENTRIES = [REGION_ENTRY, ...RECORD_LISTS.map(({ entry }) => entry)];
 
 export interface ZipEntry {
   /** A view into the zip, still compressed. */
