@@ -1,11 +1,11 @@
 import { readFile, stat } from 'node:fs/promises';
 import { checkGpxSize } from '@core/gpx/gpxError';
-import { importGpx } from '@core/gpx/importGpx';
+import { digestGpx } from '@core/gpx/digestGpx';
 import { reasonOf } from '../refusal';
 
 async function describe(file: string): Promise<object> {
   checkGpxSize((await stat(file)).size);
-  const { name, segments, distanceKm, gainM } = await importGpx(await readFile(file));
+  const { name, segments, distanceKm, gainM } = await digestGpx(await readFile(file));
   const points = segments.reduce((count, segment) => count + segment.length, 0);
   const roundedKm = Number(distanceKm.toFixed(6));
   return { file, name, points, segments: segments.length, distanceKm: roundedKm, gainM };

@@ -1,6 +1,6 @@
 import { createPacer } from '../async/pacer';
 import { extentOf, liesWithin, type Extent, type LonLat } from '../geo/coordinates';
-import type { ImportedGpx } from '../gpx/importGpx';
+import type { ImportedGpx } from '../gpx/digestGpx';
 
 const POINTS_PER_STEP = 2000;
 

@@ -1,5 +1,5 @@
 import type { Extent, LonLat } from '@core/geo/coordinates';
-import type { ImportedGpx } from '@core/gpx/importGpx';
+import type { ImportedGpx } from '@core/gpx/digestGpx';
 import { linesOf, rowOf, type SavedTrack, type TrackShape } from '@core/tracks/storedTrack';
 import type { Sql } from '../db/database';
 

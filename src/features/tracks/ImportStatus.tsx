@@ -2,11 +2,11 @@ import { useMemo, type ReactElement } from 'react';
 import { ProgressBar, Text } from 'react-native-paper';
 import { View } from 'react-native';
 import { extentOf } from '@core/geo/coordinates';
-import type { ImportedGpx } from '@core/gpx/importGpx';
+import type { ImportedGpx } from '@core/gpx/digestGpx';
 import { track } from '@state/analytics/analytics';
 import { saveTrack } from '@state/tracks/tracks';
 import { ActionButton } from '@ui/ActionButton';
-import { NameDialog } from './NameDialog';
+import { TrackNamePrompt } from './TrackNamePrompt';
 import { TrackFacts } from './TrackFacts';
 
 export function ReadingProgress({
@@ -42,8 +42,8 @@ export function NewTrackDialog({ gpx, name, onClose }: NewTrackDialogProps): Rea
     return saveTrack(chosenName, gpx);
   }
   return (
-    <NameDialog title="Name this track" initialName={name} onSave={save} onClose={onClose}>
+    <TrackNamePrompt title="Name this track" initialName={name} onSave={save} onClose={onClose}>
       <TrackFacts distanceKm={gpx.distanceKm} gainM={gpx.gainM} extent={extent} />
-    </NameDialog>
+    </TrackNamePrompt>
   );
 }

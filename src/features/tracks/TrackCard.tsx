@@ -11,7 +11,7 @@ import { GlyphButton } from '@ui/GlyphButton';
 import { Notice } from '@ui/Notice';
 import { Panel } from '@ui/Panel';
 import { useAttempt } from '@ui/useAttempt';
-import { NameDialog } from './NameDialog';
+import { TrackNamePrompt } from './TrackNamePrompt';
 import { TrackFacts } from './TrackFacts';
 
 export function TrackCard({ saved }: { saved: SavedTrack }): ReactElement {
@@ -58,7 +58,7 @@ export function TrackCard({ saved }: { saved: SavedTrack }): ReactElement {
         />
       </View>
       {dialog === 'rename' && (
-        <NameDialog title="Rename track" initialName={name} onSave={rename} onClose={close} />
+        <TrackNamePrompt title="Rename track" initialName={name} onSave={rename} onClose={close} />
       )}
       {dialog === 'delete' && (
         <AskDialog

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { checkGpxSize, GpxError } from '@core/gpx/gpxError';
-import type { ImportedGpx } from '@core/gpx/importGpx';
+import type { ImportedGpx } from '@core/gpx/digestGpx';
 import { suggestedName } from '@core/tracks/trackName';
 import { pickFile } from '@data/tracks/pickFile';
 import { track } from '@state/analytics/analytics';
@@ -35,8 +35,8 @@ export function useGpxImport(): GpxImport {
       };
       onProgress(0);
       // The parser and its character tables stay off the app's start-up.
-      const { importGpx } = await import('@core/gpx/importGpx');
-      const gpx = await importGpx(await file.read(), { signal, onProgress });
+      const { digestGpx } = await import('@core/gpx/digestGpx');
+      const gpx = await digestGpx(await file.read(), { signal, onProgress });
       return { kind: 'naming', gpx, name: suggestedName(gpx.name, file.name) };
     } finally {
       file.release();

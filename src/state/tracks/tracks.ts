@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import type { Feature, FeatureCollection, MultiLineString } from 'geojson';
 import { create } from 'zustand';
-import type { ImportedGpx } from '@core/gpx/importGpx';
+import type { ImportedGpx } from '@core/gpx/digestGpx';
 import { tidyText } from '@core/input/characters';
 import type { SavedTrack } from '@core/tracks/storedTrack';
 import { appDatabase } from '@data/db/open';

@@ -29,6 +29,7 @@ export function MapNotes(props: MapNotesProps): ReactElement {
   const unit = useHeightUnit();
   return (
     <ScrollView
+      tabIndex={0}
       style={styles.notes}
       contentContainerStyle={styles.content}
       alwaysBounceVertical={false}

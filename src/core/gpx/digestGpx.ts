@@ -43,7 +43,7 @@ function* measure(segments: GpxPoint[][]): Generator<number, Measures & { count:
 }
 
 /** Reads a file, measures it in full, and only then simplifies it. */
-export async function importGpx(bytes: Uint8Array, progress: Progress = {}): Promise<ImportedGpx> {
+export async function digestGpx(bytes: Uint8Array, progress: Progress = {}): Promise<ImportedGpx> {
   const { name, segments } = await readGpx(bytes, progress);
   const { count, ...measures } = await runSteps(measure(segments), progress, 0.9, 0.9);
   if (count <= MOST_POINTS) return { name, segments, ...measures };

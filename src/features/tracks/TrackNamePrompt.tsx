@@ -5,7 +5,7 @@ import { Field } from '@ui/Field';
 import { Notice } from '@ui/Notice';
 import { useAttempt } from '@ui/useAttempt';
 
-interface NameDialogProps {
+interface TrackNamePromptProps {
   title: string;
   initialName: string;
   children?: ReactNode;
@@ -13,13 +13,13 @@ interface NameDialogProps {
   onClose: () => void;
 }
 
-export function NameDialog({
+export function TrackNamePrompt({
   title,
   initialName,
   children,
   onSave,
   onClose,
-}: NameDialogProps): ReactElement {
+}: TrackNamePromptProps): ReactElement {
   const [name, setName] = useState(initialName);
   const { hasFailed, attempt } = useAttempt();
   const problem = trackNameProblem(name);

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { metresBetween } from '../geo/distance';
-import { importGpx } from './importGpx';
+import { digestGpx } from './digestGpx';
 import { readGpx } from './readGpx';
 import { simplifyTo } from './simplify';
 import { ImportCancelled } from './steps';
@@ -9,7 +9,7 @@ const point = (lat, lon, ele?) =>
   `<trkpt lat="${lat}" lon="${lon}">${ele === undefined ? '' : `<ele>${ele}</ele>`}</trkpt>`;
 const track = (...segments) =>
   `<gpx><trk>${segments.map((points) => `<trkseg>${points}</trkseg>`).join('')}</trk></gpx>`;
-const importText = (text, progress?) => importGpx(Buffer.from(text), progress);
+const importText = (text, progress?) => digestGpx(Buffer.from(text), progress);
 const CLIMB = point(28, 84, 1000) + point(28.01, 84, 1100) + point(28.02, 84, 1050);
 
 function finish(job) {
@@ -68,7 +68,7 @@ test.each([
   ['prefixed tags', (text) => Buffer.from(text.replace(/<(\/?)/g, '<$1g:'))],
 ])('%s gives the same result as a clean file', async (_, save) => {
   const text = track(CLIMB).replace('<trk>', '<trk><name>Höhenweg</name>');
-  expect(await importGpx(save(text))).toEqual(await importText(text));
+  expect(await digestGpx(save(text))).toEqual(await importText(text));
 });
 
 test('points in comments, descriptions and extensions are not points', async () => {
