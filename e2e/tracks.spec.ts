@@ -47,6 +47,7 @@ test('a track is named, warned about, renamed and deleted', async ({ page }) => 
   await expect(shown(page, 'Outside offline map')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Save').dblclick();
+  await expect(button(page, 'Save')).toBeHidden();
   await expect(button(page, 'Rename Lukla')).toHaveCount(1);
   await expect(shown(page, 'Unknown')).toBeVisible();
 
