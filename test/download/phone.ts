@@ -99,6 +99,7 @@ export class TestPhone {
       records: createPackRecords(async () => database),
       // Synchronous, as expo-crypto is.
       sha256: async (bytes) => Uint8Array.from(createHash('sha256').update(bytes).digest()).buffer,
+      collectGarbage: () => globalThis.gc?.(),
     };
     const machine = new PackMachine(ports, {
       onStatus: (status) => void (app.isDead || app.history.push((app.status = status))),

@@ -3,7 +3,9 @@ import { hexOf, joinBytes } from './bytes';
 import type { Bytes, PackPorts, StoredPack } from './ports';
 import { SplitZip } from './splitZip';
 
-const READ_BYTES = 2 ** 21;
+const READ_BYTES = 2 ** 20;
+/** Each read leaves a spent buffer, so reading the whole zip stops this often to free them. */
+const COLLECTIONS = 3;
 
 /** Bytes to ask for, from blocks that no other request is fetching. */
 export interface Claim {
@@ -130,7 +132,10 @@ export class BlockLedger {
   async readAll(): Promise<Bytes> {
     const zip = new Uint8Array(this.pack.manifest.sizeBytes);
     const pace = createPacer();
-    for (let offset = 0; offset < zip.length; offset += READ_BYTES) {
+    const reads = Math.ceil(zip.length / READ_BYTES);
+    for (let read = 0; read < reads; read++) {
+      if (read % Math.ceil(reads / COLLECTIONS) === 0) this.ports.collectGarbage();
+      const offset = read * READ_BYTES;
       await this.zip.readInto(zip.subarray(offset, offset + READ_BYTES), offset);
       await pace();
     }

@@ -61,6 +61,8 @@ export class PackMachine {
     this.isWanted = true;
     this.mayUseMobileData ||= overMobileData;
     return this.takeTurn(async (signal) => {
+      // An install cannot be stopped, so the turn before may have finished the job.
+      if (!this.isWanted) return;
       this.show({ state: 'downloading' });
       await this.ports.records.setPaused(false);
       await this.shelf.incoming?.scan();

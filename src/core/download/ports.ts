@@ -65,4 +65,6 @@ export interface PackPorts {
   files: PackFiles;
   records: PackRecords;
   sha256(bytes: Bytes): Promise<ArrayBuffer>;
+  /** Frees spent buffers now, where the engine allows. Left alone, they pile up beside the zip. */
+  collectGarbage(): void;
 }

@@ -1,3 +1,4 @@
+import { nextTurn } from '../async/pacer';
 import type { PackContent } from '../pack/content';
 import type { PackManifest } from '../pack/manifest';
 import { hexOf } from './bytes';
@@ -77,6 +78,7 @@ export class PackShelf {
   /** The old pack's folder stays until the next sweep, as the map may still be reading it. */
   async install(ledger: BlockLedger): Promise<void> {
     const content = await this.verify(ledger)
+      .finally(this.ports.collectGarbage)
       .then(unpackContent)
       .catch(async (error: unknown) => {
         if (error instanceof PackError) await this.discardIncoming();
@@ -123,7 +125,10 @@ export class PackShelf {
   private async verify(ledger: BlockLedger): Promise<Map<string, ZipEntry>> {
     const { manifest } = ledger.pack;
     const zip = await ledger.readAll();
+    // The native hash cannot be sliced, so it gets a turn of the thread to itself.
+    await nextTurn();
     const checksum = hexOf(await this.ports.sha256(zip));
+    await nextTurn();
     if (checksum !== manifest.checksum) throw new PackError({ kind: 'checksum' });
     return takeJsonEntries(zip, manifest);
   }

@@ -10,4 +10,6 @@ export const packPorts: PackPorts = {
   files: packFiles,
   records: createPackRecords(appDatabase),
   sha256: (bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes),
+  // Hermes has it; a browser does not.
+  collectGarbage: () => globalThis.gc?.(),
 };
