@@ -68,6 +68,7 @@ async function createTrek() {
     dieAfter: (steps) => (run.stepsLeft = Math.min(run.stepsLeft, steps)),
     isDead: () => run.stepsLeft < 0,
     toggle: () => void ((world.isOn = !world.isOn) || run.reporter.clear()),
+    erase: () => void run.reporter.erase(),
     nextDay: () => ([world.day, serverDay] = [daysOn(world.day, 1), daysOn(serverDay, 1)]),
     setClock: (daysOut) => (world.day = daysOn(serverDay, daysOut)),
     finish() {
@@ -104,7 +105,7 @@ test('killed before any one step of recording and sending, an event counts exact
   expect(kills).toBeGreaterThan(20);
 });
 
-test('lost replies, kills, concurrent sends, toggles and clock jumps never count one twice', async () => {
+test('lost replies, kills, concurrent sends, toggles, erases and clock jumps never count one twice', async () => {
   const action = (weight, name, ...args) => ({
     weight,
     arbitrary: fc.tuple(fc.constant(name), ...args),
@@ -116,6 +117,7 @@ test('lost replies, kills, concurrent sends, toggles and clock jumps never count
     action(6, 'deliver', fates, fc.boolean()),
     action(4, 'nextDay'),
     action(1, 'toggle'),
+    action(1, 'erase'),
     action(1, 'dieAfter', fc.nat(30)),
     action(3, 'launch'),
     action(1, 'setClock', fc.constantFrom(0, 0, 0, -1, 1, -3, 20, -40)),

@@ -64,6 +64,22 @@ describe('consent', () => {
     reporter.record('map_locate');
     expect(await waitingNames()).toEqual([['map_locate']]);
   });
+
+  test('erasing forgets what was sent, and counts nothing more until the next month', async () => {
+    reporter.record('journal_save');
+    await tickOn('2027-01-11');
+    reporter.record('expense_save');
+    await reporter.waiting();
+    expect(await storedText()).toMatch(/expense_save.*journal_save/);
+    await reporter.erase();
+    expect(await storedText()).not.toMatch(/journal|expense/);
+
+    reporter.record('journal_save');
+    expect(await waitingNames()).toEqual([]);
+    world.day = '2027-02-01';
+    reporter.record('journal_save');
+    expect(await waitingNames()).toEqual([['journal_save']]);
+  });
 });
 
 describe('recording', () => {

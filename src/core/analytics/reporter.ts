@@ -13,6 +13,8 @@ export interface UsageQueue {
   /** Drops what has expired, and lists the rest. */
   waiting(today: string): Promise<WaitingBatch[]>;
   clear(): Promise<void>;
+  /** Removes the note of which events were counted, and so counts no more that month. */
+  forgetCounted(): Promise<void>;
 }
 
 interface ReporterPorts {
@@ -61,6 +63,12 @@ export class UsageReporter {
     this.sending?.abort();
     this.recorded.clear();
     return this.ports.queue.clear();
+  }
+
+  /** Leaves nothing that says which features were used. */
+  async erase(): Promise<void> {
+    await this.clear();
+    await this.ports.queue.forgetCounted();
   }
 
   /** Draws a new delay each time, and goes on until `stop`. */

@@ -21,18 +21,23 @@ function writeDay(sql: Sql, name: DayName, day: string): Promise<number> {
   return sql.run('INSERT OR REPLACE INTO usage_days VALUES (?, ?)', [name, day]);
 }
 
+/** Forgets which events a month has counted. None is counted again, since it might be a repeat. */
+async function closeMonths(sql: Sql, { except = '' } = {}): Promise<void> {
+  const params = [WHOLE_MONTH, except];
+  await sql.run(
+    'INSERT OR IGNORE INTO usage_counted SELECT month, ? FROM usage_counted WHERE month <> ?',
+    params,
+  );
+  await sql.run('DELETE FROM usage_counted WHERE json <> ? AND month <> ?', params);
+}
+
 async function dropExpired(sql: Sql, today: string): Promise<void> {
   // After the clock has gone back, the age of what waits is unknown.
   if (((await readDay(sql, 'checked')) ?? today) > today) await sql.exec(DROP_WAITING);
   await sql.run(`DELETE FROM usage_queue WHERE date(day, '+${KEEP_DAYS} days') <= ?`, [today]);
   await sql.run('DELETE FROM usage_frozen WHERE expiresOn <= ?', [today]);
   // Another month is closed, not just forgotten: the clock may yet return to it.
-  const params = [WHOLE_MONTH, monthOfDay(today)];
-  await sql.run(
-    'INSERT OR IGNORE INTO usage_counted SELECT month, ? FROM usage_counted WHERE month <> ?',
-    params,
-  );
-  await sql.run('DELETE FROM usage_counted WHERE json <> ? AND month <> ?', params);
+  await closeMonths(sql, { except: monthOfDay(today) });
 }
 
 async function noteClock(sql: Sql, today: string): Promise<void> {
@@ -102,5 +107,6 @@ export function createUsageQueue(
       ]),
     // What was counted stays, or switching off and on again would count it twice.
     clear: () => atomically((sql) => sql.exec(DROP_WAITING)),
+    forgetCounted: () => atomically((sql) => closeMonths(sql)),
   };
 }

@@ -48,6 +48,11 @@ export async function clearWaitingEvents(): Promise<void> {
   useWaitingBatches.setState({ batches: [] });
 }
 
+export async function eraseUsage(): Promise<void> {
+  await reporter.erase();
+  useWaitingBatches.setState({ batches: [] });
+}
+
 export function setAnalyticsOn(analyticsOn: boolean): void {
   usePreferences.setState({ analyticsOn });
   // If this fails, the reporter's next tick deletes the queue.

@@ -6,7 +6,7 @@ import { deleteExportedCopies } from '@data/records/exportedCopies';
 import { manyRecordsSql } from '@test/manyRecords';
 import { connect } from '@test/sqlite';
 import { scratchDir } from '@test/trek';
-import { clearWaitingEvents } from '../analytics/analytics';
+import { eraseUsage } from '../analytics/analytics';
 import { deleteNight, loadJournal, saveNight, useJournal } from '../journal/journal';
 import {
   deleteExpense,
@@ -19,7 +19,7 @@ import { eraseRecords } from './eraseRecords';
 
 jest.mock('@data/db/open', () => ({ appDatabase: jest.fn() }));
 jest.mock('@data/records/exportedCopies', () => ({ deleteExportedCopies: jest.fn() }));
-jest.mock('../analytics/analytics', () => ({ clearWaitingEvents: jest.fn() }));
+jest.mock('../analytics/analytics', () => ({ eraseUsage: jest.fn() }));
 
 let folder, connection, database;
 beforeEach(async () => {
@@ -108,7 +108,7 @@ describe('erasing', () => {
     expect(onDisk([...words, 'First draft', '👧', 'left alone'])).toEqual(['left alone']);
     expect(useJournal.getState().nights).toEqual([]);
     expect(useSpending.getState()).toMatchObject({ status: 'ready', listed: [] });
-    expect(clearWaitingEvents).toHaveBeenCalled();
+    expect(eraseUsage).toHaveBeenCalled();
   });
 
   test('fails, with the records still listed, if an exported copy cannot be removed', async () => {
