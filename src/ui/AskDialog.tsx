@@ -20,7 +20,7 @@ interface AskDialogProps {
 
 /** A question, open for as long as it is rendered. Unlike Paper's Dialog it avoids the keyboard. */
 export function AskDialog(props: AskDialogProps): ReactElement {
-  const { colors } = useTrekTheme();
+  const { colors, isLargeText } = useTrekTheme();
   const insets = useSafeAreaInsets();
   const margins = { marginTop: insets.top + GUTTER, marginBottom: insets.bottom + GUTTER };
   return (
@@ -34,16 +34,20 @@ export function AskDialog(props: AskDialogProps): ReactElement {
         behavior="padding"
         style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
       >
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={[styles.dialog, margins, { backgroundColor: colors.elevation.level3 }]}
-          contentContainerStyle={styles.content}
-        >
-          <Text role="heading" variant="titleLarge">
-            {props.title}
-          </Text>
-          {props.message && <Text variant="bodyLarge">{props.message}</Text>}
-          {props.children}
+        <View style={[styles.dialog, margins, { backgroundColor: colors.elevation.level3 }]}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            tabIndex={isLargeText ? 0 : undefined}
+            contentContainerStyle={styles.content}
+          >
+            <Text role="heading" variant={isLargeText ? 'titleMedium' : 'titleLarge'}>
+              {props.title}
+            </Text>
+            {props.message && (
+              <Text variant={isLargeText ? 'bodyMedium' : 'bodyLarge'}>{props.message}</Text>
+            )}
+            {props.children}
+          </ScrollView>
           <View style={styles.actions}>
             <ActionButton onPress={props.onCancel}>{props.cancelLabel ?? 'Cancel'}</ActionButton>
             <ActionButton
@@ -55,7 +59,7 @@ export function AskDialog(props: AskDialogProps): ReactElement {
               {props.confirmLabel}
             </ActionButton>
           </View>
-        </ScrollView>
+        </View>
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -63,7 +67,14 @@ export function AskDialog(props: AskDialogProps): ReactElement {
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, justifyContent: 'center', alignItems: 'center', paddingHorizontal: GUTTER },
-  dialog: { flexGrow: 0, width: '100%', maxWidth: 420, borderRadius: 24 },
-  content: { padding: 20, gap: GAP },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 8 },
+  dialog: { flexShrink: 1, width: '100%', maxWidth: 420, borderRadius: 24 },
+  content: { padding: 20, paddingBottom: 0, gap: GAP },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: 8,
+    padding: 20,
+    paddingTop: GAP,
+  },
 });

@@ -13,12 +13,14 @@ interface EmptyPromptProps {
 }
 
 export function EmptyPrompt({ icon, title, children, action }: EmptyPromptProps): ReactElement {
-  const { colors } = useTrekTheme();
+  const { colors, isLargeText } = useTrekTheme();
   return (
-    <View style={styles.prompt}>
-      <View style={[styles.disc, { backgroundColor: colors.primaryContainer }]}>
-        <Glyph name={icon} color={colors.onPrimaryContainer} size={36} />
-      </View>
+    <View style={[styles.prompt, !isLargeText && styles.roomy]}>
+      {!isLargeText && (
+        <View style={[styles.disc, { backgroundColor: colors.primaryContainer }]}>
+          <Glyph name={icon} color={colors.onPrimaryContainer} size={36} />
+        </View>
+      )}
       <Text variant="titleLarge" style={styles.centred}>
         {title}
       </Text>
@@ -35,7 +37,8 @@ export function EmptyPrompt({ icon, title, children, action }: EmptyPromptProps)
 }
 
 const styles = StyleSheet.create({
-  prompt: { alignItems: 'center', gap: GAP, paddingHorizontal: GUTTER, paddingVertical: 40 },
+  prompt: { alignItems: 'center', gap: GAP },
+  roomy: { paddingHorizontal: GUTTER, paddingVertical: 40 },
   disc: { width: 72, height: 72, borderRadius: 36, alignItems: 'center', justifyContent: 'center' },
   centred: { textAlign: 'center', maxWidth: '100%' },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { HelperText, TextInput, type TextInputProps } from 'react-native-paper';
-import { useTrekTheme } from './theme';
+import { StyleSheet, View } from 'react-native';
+import { HelperText, Text, TextInput, type TextInputProps } from 'react-native-paper';
+import { CORNER, useTrekTheme } from './theme';
 
 interface FieldProps extends Omit<TextInputProps, 'error' | 'label' | 'mode'> {
   label: string;
@@ -9,17 +9,21 @@ interface FieldProps extends Omit<TextInputProps, 'error' | 'label' | 'mode'> {
   error?: string;
 }
 
-/** A labelled text input, with its error, or else its hint, below it. */
+/**
+ * A text input with its label above and its error, or else its hint, below. Paper's floating label
+ * is cut short in large text.
+ */
 export function Field({ label, hint, error, style, ...input }: FieldProps): ReactElement {
   const { colors, fonts } = useTrekTheme();
   const note = error ?? hint;
   return (
     <View>
+      <FieldLabel>{label}</FieldLabel>
       <TextInput
-        mode="flat"
-        label={label}
+        mode="outlined"
         aria-label={label}
         error={error !== undefined}
+        outlineStyle={styles.outline}
         style={[{ fontSize: fonts.bodyLarge.fontSize, backgroundColor: colors.surface }, style]}
         {...input}
       />
@@ -27,6 +31,7 @@ export function Field({ label, hint, error, style, ...input }: FieldProps): Reac
         <HelperText
           type={error ? 'error' : 'info'}
           role={error ? 'alert' : undefined}
+          padding="none"
           maxFontSizeMultiplier={0}
           style={fonts.bodyMedium}
         >
@@ -36,3 +41,14 @@ export function Field({ label, hint, error, style, ...input }: FieldProps): Reac
     </View>
   );
 }
+
+/** Screen readers skip it, since the control below has the same name. */
+export function FieldLabel({ children }: { children: string }): ReactElement {
+  return (
+    <Text aria-hidden variant="labelLarge" style={styles.label}>
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ label: { marginBottom: 4 }, outline: { borderRadius: CORNER } });

@@ -3,8 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ActionButton } from './ActionButton';
 import { GlyphButton } from './GlyphButton';
+import { SafetyAction } from './HeaderAction';
 import { GAP, GUTTER, useTrekTheme } from './theme';
 
 interface PageProps {
@@ -27,10 +27,11 @@ export function goBack(): void {
 
 export function Page(props: PageProps): ReactElement {
   const { title, kind, actions, footer, hasOwnScroll, children } = props;
-  const { colors, textScale } = useTrekTheme();
+  const { colors, isLargeText } = useTrekTheme();
   const insets = useSafeAreaInsets();
   const isTab = kind === 'tab';
-  const openSafety = (): void => router.push('/help');
+  // The header does not scroll, so a large title must not take a third of the screen.
+  const titleSize = isLargeText ? 'titleMedium' : isTab ? 'headlineSmall' : 'titleLarge';
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -38,7 +39,7 @@ export function Page(props: PageProps): ReactElement {
     >
       <View style={[styles.header, { marginTop: insets.top }, isTab && styles.tabHeader]}>
         {!isTab && <GlyphButton icon="arrow-left" label="Back" onPress={goBack} />}
-        <Text role="heading" variant={isTab ? 'headlineSmall' : 'titleLarge'} style={styles.fill}>
+        <Text role="heading" variant={titleSize} style={styles.fill}>
           {title}
         </Text>
         {actions}
@@ -49,19 +50,7 @@ export function Page(props: PageProps): ReactElement {
             onPress={() => router.push('/settings')}
           />
         )}
-        {kind === 'stack' &&
-          (textScale > 1.3 ? (
-            <GlyphButton
-              icon="medical-bag"
-              label="Safety"
-              color={colors.error}
-              onPress={openSafety}
-            />
-          ) : (
-            <ActionButton icon="medical-bag" isDanger onPress={openSafety}>
-              Safety
-            </ActionButton>
-          ))}
+        {kind === 'stack' && <SafetyAction />}
       </View>
       <View style={[styles.fill, !isTab && { marginBottom: insets.bottom }]}>
         {hasOwnScroll ? (

@@ -101,6 +101,8 @@ export interface TrekTheme extends MD3Theme {
   colors: typeof DAY;
   /** How much larger than normal the user has asked text to be. */
   textScale: number;
+  /** So large that screens drop what they can spare. */
+  isLargeText: boolean;
 }
 
 export interface TextScaling {
@@ -129,11 +131,13 @@ function typeScale(scale: number): MD3Theme['fonts'] {
 }
 
 export function createTheme(isDark: boolean, scaling: TextScaling): TrekTheme {
+  const textScale = scaling.bySystem * scaling.byTheme;
   return {
     ...(isDark ? MD3DarkTheme : MD3LightTheme),
     colors: isDark ? NIGHT : DAY,
     fonts: typeScale(scaling.byTheme),
-    textScale: scaling.bySystem * scaling.byTheme,
+    textScale,
+    isLargeText: textScale > 1.3,
   };
 }
 

@@ -11,6 +11,7 @@ import { usePreferences } from '@state/settings';
 import { ActionButton } from '@ui/ActionButton';
 import { ConsentSwitch } from '@ui/ConsentSwitch';
 import { GlyphButton } from '@ui/GlyphButton';
+import { SafetyAction } from '@ui/HeaderAction';
 import { goBack } from '@ui/Page';
 import { GAP, GUTTER, useTrekTheme } from '@ui/theme';
 import { DownloadActions } from './DownloadActions';
@@ -46,7 +47,7 @@ function Consent(): ReactElement {
 }
 
 function Download(): ReactElement {
-  const { colors, textScale } = useTrekTheme();
+  const { colors, isLargeText } = useTrekTheme();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const status = usePackStatus();
@@ -58,10 +59,8 @@ function Download(): ReactElement {
   // Once a download is under way, its figures and problems come before the introduction.
   const hasBegun = isUnderWay(status);
   const raised = { backgroundColor: colors.surface };
-  const isLargeText = textScale > 1.3;
   const isBusy = hasBegun || status.problem !== null;
   const pictureHeight = Math.min(window.height * (isLargeText ? 0.2 : 0.36), 300) + insets.top;
-  const openSafety = (): void => router.push('/help');
   const panel = status.state !== 'ready' && <DownloadPanel status={status} />;
   const isPanelFirst = isLargeText && isBusy;
   return (
@@ -96,19 +95,7 @@ function Download(): ReactElement {
         </View>
       )}
       <View style={[styles.corner, { top: insets.top + 8, right: GAP }]}>
-        {isLargeText ? (
-          <GlyphButton
-            icon="medical-bag"
-            label="Safety"
-            color={colors.error}
-            onPress={openSafety}
-            style={raised}
-          />
-        ) : (
-          <ActionButton icon="medical-bag" isDanger onPress={openSafety} style={raised}>
-            Safety
-          </ActionButton>
-        )}
+        <SafetyAction style={raised} />
       </View>
     </View>
   );

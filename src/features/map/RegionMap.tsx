@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { chosenPlace } from '@core/mapView/tap';
 import { track } from '@state/analytics/analytics';
@@ -30,6 +30,9 @@ export function RegionMap({ pack, width, height }: RegionMapProps): ReactElement
   const topEdge = useSafeAreaInsets().top + EDGE;
   const [notesHeight, setNotesHeight] = useState(0);
   const [cardHeight, setCardHeight] = useState(0);
+  const [topHeight, setTopHeight] = useState(height);
+  const measureTop = ({ nativeEvent }: LayoutChangeEvent): void =>
+    setTopHeight(nativeEvent.layout.height);
   const window = useMemo(
     () => ({ width, height, top: topEdge + notesHeight, bottom: cardHeight }),
     [width, height, topEdge, notesHeight, cardHeight],
@@ -75,7 +78,7 @@ export function RegionMap({ pack, width, height }: RegionMapProps): ReactElement
         onTap={onTap}
         {...moves}
       />
-      <View style={[styles.top, { marginTop: topEdge }]}>
+      <View style={[styles.top, { marginTop: topEdge }]} onLayout={measureTop}>
         <MapNotes
           region={region}
           position={position}
@@ -84,6 +87,7 @@ export function RegionMap({ pack, width, height }: RegionMapProps): ReactElement
           onHeight={setNotesHeight}
         />
         <MapButtons
+          room={topHeight}
           locateIcon={isOff ? 'crosshairs-off' : position.fix ? 'crosshairs-gps' : 'crosshairs'}
           isOnUser={isOnUser}
           isChoosingLayers={attention.isChoosingLayers}

@@ -4,13 +4,15 @@ import { rupeesText, SPEND_CATEGORIES } from '@core/spend/expense';
 import type { CategoryTotals } from '@data/spend/expenseTable';
 import { Figure, FigureRow } from '@ui/Figure';
 import { Panel } from '@ui/Panel';
+import { useTrekTheme } from '@ui/theme';
 import { CATEGORY_LOOKS } from './categories';
 
 export function TripTotals({ totals }: { totals: CategoryTotals }): ReactElement {
+  const { isLargeText } = useTrekTheme();
   const tripPaisa = Object.values(totals).reduce((sum, paisa) => sum + paisa, 0);
   return (
     <Panel>
-      <Figure label="Trip total" value={rupeesText(tripPaisa)} />
+      <Figure isSmall={isLargeText} label="Trip total" value={rupeesText(tripPaisa)} />
       <FigureRow>
         {SPEND_CATEGORIES.map((category) => (
           <View key={category} style={styles.half}>

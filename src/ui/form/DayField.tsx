@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { dayText } from '@core/format/calendar';
+import { FieldLabel } from '../Field';
 import { Glyph } from '../Glyph';
 import { Panel } from '../Panel';
 import { GAP, useTrekTheme } from '../theme';
@@ -19,8 +20,10 @@ export function DayField({ day, latest, error, onPick }: DayFieldProps): ReactEl
   const { colors } = useTrekTheme();
   const [isPicking, setPicking] = useState(false);
   return (
-    <View style={styles.field}>
+    <View>
+      <FieldLabel>Date</FieldLabel>
       <Panel
+        style={{ borderColor: colors.outline }}
         label={`Date, ${dayText(day)}`}
         onPress={() => {
           Keyboard.dismiss();
@@ -28,12 +31,9 @@ export function DayField({ day, latest, error, onPick }: DayFieldProps): ReactEl
         }}
       >
         <View style={styles.row}>
-          <View style={styles.words}>
-            <Text variant="bodySmall" style={{ color: colors.onSurfaceVariant }}>
-              Date
-            </Text>
-            <Text variant="bodyLarge">{dayText(day)}</Text>
-          </View>
+          <Text variant="bodyLarge" style={styles.words}>
+            {dayText(day)}
+          </Text>
           <Glyph name="calendar-outline" color={colors.primary} size={24} />
         </View>
       </Panel>
@@ -58,8 +58,7 @@ export function DayField({ day, latest, error, onPick }: DayFieldProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 4 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: GAP, marginVertical: -8 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: GAP },
   words: { flex: 1 },
-  error: { paddingHorizontal: GAP },
+  error: { paddingVertical: 4 },
 });

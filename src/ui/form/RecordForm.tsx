@@ -54,7 +54,7 @@ export function RecordForm(props: RecordFormProps): ReactElement {
   }
 
   // The footer does not scroll, and in large text the advice would push the form off the screen.
-  const hasRoomToExplain = useTrekTheme().textScale <= 1.3;
+  const hasRoomToExplain = !useTrekTheme().isLargeText;
   const footer = (
     <>
       {hasFailed && (

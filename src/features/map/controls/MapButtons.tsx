@@ -44,7 +44,12 @@ function NorthButton({ onPress }: { onPress: () => void }): ReactNode {
   );
 }
 
+const SPACING = 8;
+const PITCH = TOUCH_TARGET + SPACING;
+
 interface MapButtonsProps {
+  /** The height that the card below leaves. */
+  room: number;
   locateIcon: GlyphName;
   isOnUser: boolean;
   isChoosingLayers: boolean;
@@ -53,11 +58,13 @@ interface MapButtonsProps {
   onNorth: () => void;
 }
 
-/** The column at top right. It scrolls when a tall card leaves too little room. */
+/** The column at top right. Under a tall card it shows the buttons that fit whole, and scrolls. */
 export function MapButtons(props: MapButtonsProps): ReactElement {
+  const fitting = Math.max(1, Math.floor((props.room + SPACING) / PITCH));
   return (
     <ScrollView
-      style={styles.column}
+      style={[styles.column, { maxHeight: fitting * PITCH - SPACING + 2 * SHADOW_ROOM }]}
+      snapToInterval={PITCH}
       contentContainerStyle={styles.buttons}
       alwaysBounceVertical={false}
       showsVerticalScrollIndicator={false}
@@ -86,8 +93,8 @@ export function MapButtons(props: MapButtonsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  column: { flexGrow: 0, flexShrink: 0, maxHeight: '100%', margin: -SHADOW_ROOM },
-  buttons: { gap: 8, padding: SHADOW_ROOM },
+  column: { flexGrow: 0, flexShrink: 0, margin: -SHADOW_ROOM },
+  buttons: { gap: SPACING, padding: SHADOW_ROOM },
   round: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,

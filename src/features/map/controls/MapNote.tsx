@@ -4,7 +4,7 @@ import { Text, TouchableRipple } from 'react-native-paper';
 import { Glyph, type GlyphName } from '@ui/Glyph';
 import { CORNER, GAP, TOUCH_TARGET, useTrekTheme } from '@ui/theme';
 import { useTone } from '@ui/tone';
-import { FLOATING, LARGE_TEXT } from './floating';
+import { FLOATING } from './floating';
 
 interface MapNoteProps {
   icon: GlyphName;
@@ -19,12 +19,12 @@ interface MapNoteProps {
 /** A message over the map: smaller than a Notice, since it hides ground. */
 export function MapNote(props: MapNoteProps): ReactElement {
   const { icon, title, detail, isCaution, action, trailing } = props;
-  const { colors, textScale } = useTrekTheme();
+  const { colors, isLargeText } = useTrekTheme();
   const caution = useTone('caution');
   const { fill, ink } = isCaution ? caution : { fill: colors.surface, ink: colors.onSurface };
   const content = (
     <View style={[styles.content, trailing !== undefined && styles.beforeTrailing]}>
-      {textScale < LARGE_TEXT && <Glyph name={icon} color={ink} />}
+      {!isLargeText && <Glyph name={icon} color={ink} />}
       <View style={styles.shrink}>
         <Text
           variant="titleSmall"

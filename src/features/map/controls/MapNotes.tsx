@@ -9,7 +9,7 @@ import { useHeightUnit } from '@state/settings';
 import { GlyphButton } from '@ui/GlyphButton';
 import { useTrekTheme } from '@ui/theme';
 import type { LinkedSubject } from '../useSubjectView';
-import { LARGE_TEXT, SHADOW_ROOM } from './floating';
+import { SHADOW_ROOM } from './floating';
 import { MapNote } from './MapNote';
 import { PositionNote } from './PositionNote';
 
@@ -25,7 +25,7 @@ interface MapNotesProps {
 /** The messages at top left. They scroll when large text leaves too little room. */
 export function MapNotes(props: MapNotesProps): ReactElement {
   const { region, position, subject, onRetry, onHeight } = props;
-  const { textScale } = useTrekTheme();
+  const { isLargeText } = useTrekTheme();
   const unit = useHeightUnit();
   return (
     <ScrollView
@@ -52,7 +52,7 @@ export function MapNotes(props: MapNotesProps): ReactElement {
         <MapNote
           icon="map-marker-path"
           title={subject.title}
-          detail={subject.isOffMap || textScale < LARGE_TEXT ? subject.detail : null}
+          detail={subject.isOffMap || !isLargeText ? subject.detail : null}
           isCaution={subject.isOffMap}
           action={{ onPress: () => router.push(subject.href) }}
           trailing={

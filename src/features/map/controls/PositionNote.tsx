@@ -6,7 +6,7 @@ import { AskDialog } from '@ui/AskDialog';
 import { Figure } from '@ui/Figure';
 import type { GlyphName } from '@ui/Glyph';
 import { CORNER, GAP, useTrekTheme } from '@ui/theme';
-import { FLOATING, LARGE_TEXT } from './floating';
+import { FLOATING } from './floating';
 import { MapNote } from './MapNote';
 
 const ICONS: Record<Exclude<PositionReport['kind'], 'altitude'>, GlyphName> = {
@@ -18,10 +18,10 @@ const ICONS: Record<Exclude<PositionReport['kind'], 'altitude'>, GlyphName> = {
 };
 
 export function PositionNote({ kind, title, detail }: PositionReport): ReactElement {
-  const { colors, textScale } = useTrekTheme();
+  const { colors, isLargeText } = useTrekTheme();
   const [isExplaining, setExplaining] = useState(false);
   if (kind === 'altitude') {
-    if (textScale >= LARGE_TEXT) return <MapNote icon="altimeter" title={`Alt. ${title}`} />;
+    if (isLargeText) return <MapNote icon="altimeter" title={`Alt. ${title}`} />;
     return (
       <View style={[styles.altitude, FLOATING, { backgroundColor: colors.surface }]}>
         <Figure label="GPS altitude" value={title} isSmall />

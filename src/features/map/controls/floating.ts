@@ -3,9 +3,6 @@ import type { ViewStyle } from 'react-native';
 /** Between the edge of the screen and whatever floats over the map. */
 export const EDGE = 12;
 
-/** From this text size on, notes drop what they can spare so as to leave some map in view. */
-export const LARGE_TEXT = 1.35;
-
 /** A scroll view would cut off its children's shadows without this much padding. */
 export const SHADOW_ROOM = 5;
 

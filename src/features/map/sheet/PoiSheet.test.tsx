@@ -38,6 +38,14 @@ test.each([
   expect(screen.getByText(caution)).toBeTruthy();
 });
 
+test.each([
+  [4880, 0],
+  [5416, 1],
+])('a teahouse at %i m has %i warnings that it may have no bed', async (elevationM, count) => {
+  await openSheet({ type: 'teahouse', elevationM });
+  expect(screen.queryAllByText(/^Do not count on a bed/)).toHaveLength(count);
+});
+
 test('a village has its Devanagari name, and a link to its route', async () => {
   await openSheet({ type: 'village', name: 'Manang', nameDevanagari: 'मनाङ' });
   expect(screen.getByText('Village · मनाङ')).toBeTruthy();

@@ -13,7 +13,7 @@ import { KeySymbol } from '../controls/MapKey';
 import { LinkRow } from './LinkRow';
 import { PoiFigures } from './PoiFigures';
 import { PoiHeader } from './PoiHeader';
-import { WATER_WORDS } from './poiWords';
+import { warningOf } from './poiWords';
 import { Remark } from './Remark';
 import { RisingCard } from './RisingCard';
 
@@ -37,7 +37,7 @@ function PoiCard({ poi, routes, fix, onClose }: PoiCardProps): ReactElement {
   const { colors } = useTrekTheme();
   const [isOpen, setOpen] = useState(false);
   const passing = useRoutesPassing(routes, poi);
-  const water = poi.waterKind && WATER_WORDS[poi.waterKind];
+  const warning = warningOf(poi);
   return (
     <RisingCard
       label="Place"
@@ -64,7 +64,7 @@ function PoiCard({ poi, routes, fix, onClose }: PoiCardProps): ReactElement {
         </View>
       }
     >
-      {water && <Remark isCaution icon="water-alert-outline" text={water.caution} />}
+      {warning && <Remark isCaution icon="alert-outline" text={warning.caution} />}
       <PoiFigures poi={poi} routes={routes} fix={fix} />
       <View style={styles.flush}>
         <LinkRow

@@ -11,7 +11,7 @@ export const TYPE_NAMES: Record<PoiType, string> = {
   helipad: 'Helipad',
 };
 
-export const WATER_WORDS: Record<WaterKind, { name: string; brief: string; caution: string }> = {
+const WATER_WORDS: Record<WaterKind, { name: string; brief: string; caution: string }> = {
   stream: {
     name: 'Stream crossing',
     brief: 'Stream: treat before drinking',
@@ -33,6 +33,19 @@ export const WATER_WORDS: Record<WaterKind, { name: string; brief: string; cauti
     caution: 'Ask in the village: neither the exact spot nor whether it is open is known.',
   },
 };
+
+/** The map does not tell a lodge from a tea stall, and nobody should plan a night at this height. */
+const HIGHEST_BED_M = 5000;
+const TOO_HIGH_WORDS = {
+  brief: 'Do not count on a bed',
+  caution: 'Do not count on a bed this high. It may be only a tea stall, or shut.',
+};
+
+/** How far to trust a place, where that needs saying. */
+export function warningOf(poi: Poi): { brief: string; caution: string } | null {
+  if (poi.waterKind) return WATER_WORDS[poi.waterKind];
+  return poi.type === 'teahouse' && poi.elevationM > HIGHEST_BED_M ? TOO_HIGH_WORDS : null;
+}
 
 export function kindText({ type, waterKind }: Poi): string {
   return waterKind ? WATER_WORDS[waterKind].name : TYPE_NAMES[type];

@@ -7,7 +7,7 @@ import { useHeightUnit } from '@state/settings';
 import { FONT_FAMILIES, TOUCH_TARGET, useTrekTheme } from '@ui/theme';
 import { LinkRow } from '../sheet/LinkRow';
 import { PoiSymbol } from '../sheet/PoiSymbol';
-import { TYPE_NAMES, WATER_WORDS } from '../sheet/poiWords';
+import { TYPE_NAMES, warningOf } from '../sheet/poiWords';
 
 interface UpcomingProps {
   upcoming: Upcoming[];
@@ -54,7 +54,7 @@ export function UpcomingRows({ upcoming, onOpenPoi }: UpcomingProps): ReactEleme
     <View>
       {upcoming.map(({ type, poi, laterDayNo }) => {
         const height = `${poi.isElevationEstimated ? 'About ' : ''}${heightText(poi.elevationM, unit)}`;
-        const about = poi.waterKind ? WATER_WORDS[poi.waterKind].brief : height;
+        const about = warningOf(poi)?.brief ?? height;
         return (
           <LinkRow
             key={type}

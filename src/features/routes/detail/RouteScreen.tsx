@@ -31,7 +31,7 @@ function RouteDetail({ route, content }: { route: TrekRoute; content: PackConten
   const missedDays = route.lastCheckedMonth ? route.evidence?.missedDays : undefined;
   const actions = <RouteActions routeId={route.id} />;
   // Pinned, two large buttons would cover a third of the screen.
-  const hasFooter = useTrekTheme().textScale <= 1.3;
+  const hasFooter = !useTrekTheme().isLargeText;
   return (
     <Page title="Route" kind="stack" footer={hasFooter && actions}>
       <SampleNotice />
@@ -57,7 +57,6 @@ function RouteDetail({ route, content }: { route: TrekRoute; content: PackConten
         <DayCard
           key={day.dayNo}
           day={day}
-
           isLast={day.dayNo === days.length}
           isUnchecked={missedDays?.includes(day.dayNo) ?? false}
         />

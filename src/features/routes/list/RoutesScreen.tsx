@@ -5,11 +5,10 @@ import { GRADES, type TrekRoute } from '@core/pack/route';
 import { gradeText } from '@core/planning/routeFacts';
 import { ANY_ROUTE, DAY_SPANS, sortOut, type DaySpan } from '@core/planning/routeFilter';
 import { track } from '@state/analytics/analytics';
-import { ActionButton } from '@ui/ActionButton';
 import { EmptyPrompt } from '@ui/EmptyPrompt';
-import { GlyphButton } from '@ui/GlyphButton';
+import { HeaderAction } from '@ui/HeaderAction';
 import { Page, pageContent } from '@ui/Page';
-import { GAP, useTrekTheme } from '@ui/theme';
+import { GAP } from '@ui/theme';
 import { openComparison } from '../compare/openComparison';
 import { PackGate, SampleNotice } from '../PackGate';
 import { SectionTitle } from '../SectionTitle';
@@ -27,16 +26,6 @@ type Row = TrekRoute | { id: string; title: string; hint: string };
 function section(title: string, hint: string, routes: TrekRoute[]): Row[] {
   if (routes.length === 0) return [];
   return [{ id: title, title, hint: `${countText(routes.length, 'route')} ${hint}` }, ...routes];
-}
-
-function CompareAction({ onPress }: { onPress: () => void }): ReactElement {
-  return useTrekTheme().textScale > 1.3 ? (
-    <GlyphButton icon="compare-horizontal" label="Compare" onPress={onPress} />
-  ) : (
-    <ActionButton icon="compare-horizontal" onPress={onPress}>
-      Compare
-    </ActionButton>
-  );
 }
 
 function RouteList({ routes }: { routes: TrekRoute[] }): ReactElement {
@@ -74,7 +63,11 @@ function RouteList({ routes }: { routes: TrekRoute[] }): ReactElement {
       title="Routes"
       kind="tab"
       hasOwnScroll
-      actions={routes.length > 1 && <CompareAction onPress={compare} />}
+      actions={
+        routes.length > 1 && (
+          <HeaderAction icon="compare-horizontal" label="Compare" onPress={compare} />
+        )
+      }
     >
       <FlatList
         data={[
