@@ -1,20 +1,11 @@
 import type { Page } from '@playwright/test';
 import { packOf } from '../test/download/madeUpPack';
-import { publishedIn, StandIn } from '../test/download/standIn';
+import { publishedIn, type StandIn } from '../test/download/standIn';
 import { BEST_PACK_DIR, openPack } from '../test/packs';
-import { test as base, expect } from './support/fixtures';
+import { expect } from './support/fixtures';
 import { renderedFeatures } from './support/map';
+import { test } from './support/standIn';
 import { button, downloadPack, expectAccessible, shown } from './support/steps';
-
-const test = base.extend<{ standIn: StandIn }>({
-  standIn: ({ packDir }, use) => use(new StandIn(publishedIn(packDir))),
-  baseURL: async ({ standIn, server }, use) => {
-    const { url, close } = await standIn.listen(server.url);
-    await use(url);
-    close();
-  },
-});
-test.use({ expectedErrors: /Failed to load resource/ });
 
 const percent = async (page: Page) =>
   Number(await page.getByRole('progressbar').getAttribute('aria-valuenow'));

@@ -36,8 +36,12 @@ export async function enlargeText(page: Page, scale: number) {
   await session.send('Page.setFontSizes', { fontSizes: { standard: 16 * scale } });
 }
 
-export async function expectAccessible(page: Page) {
+export async function seriousAxeFindings(page: Page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  expect(serious.map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`)).toEqual([]);
+  return serious.map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`);
+}
+
+export async function expectAccessible(page: Page) {
+  expect(await seriousAxeFindings(page)).toEqual([]);
 }
