@@ -30,6 +30,9 @@ const config: ExpoConfig = {
   updates: { enabled: false },
   ios: {
     bundleIdentifier: APP_ID,
+    // Each new map view asks this address for a default style before it is given ours. Left
+    // unset, the address is MapLibre's demo server.
+    infoPlist: { MLNTileServerBaseURL: 'file:///no-tile-server' },
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyTrackingDomains: [],

@@ -140,6 +140,10 @@ describe('iOS', () => {
     );
   });
 
+  test('the map library’s default style is looked for on the phone, not on its demo server', () => {
+    expect(plist.parse(read(`${IOS_APP}/Info.plist`)).MLNTileServerBaseURL).toMatch(/^file:\/\/\//);
+  });
+
   test('the map library has its Podfile hook', () => {
     expect(read('ios/Podfile')).toContain('$MLRN.post_install');
   });
