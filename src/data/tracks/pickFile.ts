@@ -5,9 +5,7 @@ import type { PickedFile } from './pickedFile';
 
 /** Offers every file, since phones do not agree on a type for GPX. Null if the user backs out. */
 export async function pickFile(): Promise<PickedFile | null> {
-  // Android reads in place; it would copy on its main thread, however large the file.
-  const isCopy = Platform.OS === 'ios';
-  const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: isCopy });
+  const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false });
   const [asset] = assets ?? [];
   if (!asset) return null;
   const file = new File(asset.uri);
@@ -16,7 +14,8 @@ export async function pickFile(): Promise<PickedFile | null> {
     sizeBytes: asset.size ?? file.size,
     read: () => file.bytes(),
     release: () => {
-      if (isCopy && file.exists) file.delete();
+      // iOS's picker always hands over a copy. Android's hands over the user's own file.
+      if (Platform.OS === 'ios' && file.exists) file.delete();
     },
   };
 }
