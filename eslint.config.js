@@ -60,14 +60,30 @@ const networkSyntax = [
   },
 ];
 
-// Jest and Chromium have all of these, so only lint can catch them before a phone does.
+// Chromium has all of these, so only lint can catch them before a phone does. Regular expressions
+// that Hermes cannot read are caught by its compiler, in `npm run test:phone`.
 const HERMES = 'Hermes, the phone’s JavaScript engine, lacks this.';
+const anyOf = (names) => `/^(${names.trim().split(/\s+/).join('|')})$/`;
+const MISSING_GLOBALS = anyOf(`
+  AsyncDisposableStack Atomics Buffer DisposableStack FinalizationRegistry Float16Array
+  SharedArrayBuffer Temporal WebAssembly`);
+const MISSING_METHODS = anyOf(`
+  f16round fromAsync fromBase64 fromHex getFloat16 getOrInsert getOrInsertComputed groupBy isRawJSON
+  rawJSON setFloat16 setFromBase64 setFromHex sumPrecise throwIfAborted toBase64 toHex toSorted
+  transferToFixedLength`);
+const INTL_PRESENT = anyOf('Collator DateTimeFormat NumberFormat getCanonicalLocales');
+const ITERATOR_CALL = `CallExpression:matches([callee.property.name=${anyOf('entries keys values')}][arguments.length=0], [callee.property.name="matchAll"])`;
 const hermesSyntax = [
-  'MemberExpression[property.name=/^(toSorted|groupBy|fromAsync|waitAsync)$/]',
-  'MemberExpression[object.name="Intl"][property.name=/^(Segmenter|ListFormat|PluralRules|RelativeTimeFormat|DisplayNames)$/]',
-  'MemberExpression[object.name="AbortSignal"][property.name=/^(any|timeout)$/]',
-  'MemberExpression[property.name="throwIfAborted"]',
-  'Identifier[name=/^(WebAssembly|Buffer|SharedArrayBuffer|Atomics)$/]',
+  `Identifier[name=${MISSING_GLOBALS}]`,
+  `MemberExpression[property.name=${MISSING_METHODS}]`,
+  `MemberExpression[object.name=${anyOf('Iterator crypto')}]`,
+  `MemberExpression[object.name="Intl"][property.name!=${INTL_PRESENT}]`,
+  'MemberExpression[object.name="RegExp"][property.name="escape"]',
+  'MemberExpression[object.name="AbortSignal"][property.name="abort"]',
+  'MemberExpression[object.name="signal"][property.name="reason"]',
+  `MemberExpression[property.name!="next"] > ${ITERATOR_CALL}.object`,
+  // Expo's TextDecoder reads only UTF-8.
+  'NewExpression[callee.name="TextDecoder"] > Literal[value!=/^utf-?8$/i]',
   'ImportDeclaration[source.value=/^node:/]',
 ].map((selector) => ({ selector, message: HERMES }));
 

@@ -77,3 +77,38 @@ test('Safety, the GPS and what depends on position cannot import analytics', () 
   const probes = places.map((place) => [`src/${place}/probe.ts`, importFrom('state/analytics')]);
   expect(passing(probes, 'Nothing here may be counted')).toEqual([]);
 });
+
+test('the app cannot use what Hermes lacks', () => {
+  const present = [
+    '[1].toReversed().findLast(Boolean);',
+    '[...new Map().values()].map(String);',
+    'Object.values({}).map(String);',
+    'new Map().keys().next();',
+    'new Intl.DateTimeFormat();',
+    "new TextDecoder('utf-8');",
+    'AbortSignal.timeout(1);',
+  ];
+  const lacking = [
+    '[1].toSorted();',
+    'Map.groupBy([], String);',
+    'new Map().values().map(String);',
+    "''.matchAll(/a/g).toArray();",
+    'Iterator.from([]);',
+    'new Uint8Array().toHex();',
+    "RegExp.escape('');",
+    'new Intl.PluralRules();',
+    "new Intl.Locale('ne');",
+    "new TextDecoder('utf-16le');",
+    'crypto.randomUUID();',
+    'signal.throwIfAborted();',
+    'signal.reason;',
+    'Temporal.Now;',
+    'WebAssembly.Module;',
+    "Buffer.from('');",
+    "import 'node:fs';",
+  ];
+  const inApp = (code) => ['src/core/gpx/probe.ts', code];
+  const inNetwork = ['src/data/network/probe.ts', lacking[0]];
+  const probes = [...[...present, ...lacking].map(inApp), inNetwork];
+  expect(passing(probes, 'lacks this')).toEqual(present.map(inApp));
+});
