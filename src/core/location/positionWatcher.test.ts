@@ -54,6 +54,19 @@ test('keeps the last fix, with its age, for under 10 minutes', async () => {
   expect(phone.state).toMatchObject({ status: 'searching', fix: null, staleMs: null });
 });
 
+test('a watch that falls silent is begun again, once', async () => {
+  const phone = start();
+  await pass(0);
+  phone.send(fixAgo(0));
+  const [first] = phone.watches;
+  await pass(31);
+  const [second] = phone.watches;
+  expect(second).not.toBe(first);
+  await pass(300);
+  expect(phone.watches.size).toBe(1);
+  expect(phone.watches.has(second)).toBe(true);
+});
+
 test("opens with the system's last position, unless its own is newer", async () => {
   const lastKnown = async () => fixAgo(240_000);
   const fresh = start({ lastKnown });

@@ -70,6 +70,7 @@ export function watchPositionState(
   let access: GpsAccess | null = null;
   let sinceMs = Date.now();
   let endWatch: (() => void) | null = null;
+  let wasFound = false;
   let isChecking = false;
   let isStopped = false;
 
@@ -102,7 +103,11 @@ export function watchPositionState(
   // Neither system says when location is switched on or off, so it is asked until fixes flow.
   function tick(): void {
     publish();
-    if (isChecking || (endWatch && current().status === 'found')) return;
+    const isFound = current().status === 'found';
+    // iOS pauses the watch of someone who stands still, and only a new one wakes it.
+    if (wasFound && !isFound) dropWatch();
+    wasFound = isFound;
+    if (isChecking || (endWatch && isFound)) return;
     isChecking = true;
     followAccess()
       .catch(() => undefined) // The next tick tries again; meanwhile the state says "searching".
