@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { HelperText, Text, TextInput, type TextInputProps } from 'react-native-paper';
 import { CORNER, useTrekTheme } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 interface FieldProps extends Omit<TextInputProps, 'error' | 'label' | 'mode'> {
   label: string;
@@ -15,6 +16,7 @@ interface FieldProps extends Omit<TextInputProps, 'error' | 'label' | 'mode'> {
  */
 export function Field({ label, hint, error, style, ...input }: FieldProps): ReactElement {
   const { colors, fonts } = useTrekTheme();
+  useAnnouncement(error);
   const note = error ?? hint;
   return (
     <View>

@@ -5,6 +5,7 @@ import { ActionButton } from './ActionButton';
 import { Glyph, type GlyphName } from './Glyph';
 import { CORNER, GAP } from './theme';
 import { useTone, type Tone } from './tone';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   title: string;
@@ -24,12 +25,9 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { fill, ink } = useTone(tone);
   const isAlert = tone === 'caution' || tone === 'danger';
+  useAnnouncement(isAlert ? title : undefined);
   return (
-    <View
-      role={isAlert ? 'alert' : undefined}
-      aria-live={isAlert ? 'polite' : undefined}
-      style={[styles.notice, { backgroundColor: fill }]}
-    >
+    <View role={isAlert ? 'alert' : undefined} style={[styles.notice, { backgroundColor: fill }]}>
       <Glyph name={icon ?? (isAlert ? 'alert-outline' : 'information-outline')} color={ink} />
       <View style={styles.words}>
         <Text variant="titleMedium" style={{ color: ink }}>

@@ -6,6 +6,7 @@ import { FieldLabel } from '../Field';
 import { Glyph } from '../Glyph';
 import { Panel } from '../Panel';
 import { GAP, useTrekTheme } from '../theme';
+import { useAnnouncement } from '../useAnnouncement';
 import { DaySheet } from './DaySheet';
 
 interface DayFieldProps {
@@ -19,6 +20,7 @@ interface DayFieldProps {
 export function DayField({ day, latest, error, onPick }: DayFieldProps): ReactElement {
   const { colors } = useTrekTheme();
   const [isPicking, setPicking] = useState(false);
+  useAnnouncement(error);
   return (
     <View>
       <FieldLabel>Date</FieldLabel>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -29,9 +29,11 @@ export function DaySheet({ day, latest, onPick, onClose }: DaySheetProps): React
   return (
     <Modal transparent statusBarTranslucent aria-label="Pick a date" onRequestClose={onClose}>
       <View style={[styles.backdrop, { backgroundColor: colors.backdrop, paddingTop: insets.top }]}>
-        <ScrollView
-          style={[styles.sheet, { backgroundColor: colors.elevation.level3 }]}
-          contentContainerStyle={{ paddingBottom: insets.bottom }}
+        <View
+          style={[
+            styles.sheet,
+            { backgroundColor: colors.elevation.level3, paddingBottom: insets.bottom },
+          ]}
         >
           <View style={styles.header}>
             <Text role="heading" variant="titleLarge" style={styles.title}>
@@ -50,7 +52,7 @@ export function DaySheet({ day, latest, onPick, onClose }: DaySheetProps): React
               onChange={(picked) => picked.date && onPick(phoneDay(picked.date))}
             />
           </View>
-        </ScrollView>
+        </View>
       </View>
     </Modal>
   );
@@ -59,7 +61,7 @@ export function DaySheet({ day, latest, onPick, onClose }: DaySheetProps): React
 const styles = StyleSheet.create({
   backdrop: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
   sheet: {
-    flexGrow: 0,
+    flexShrink: 1,
     width: '100%',
     maxWidth: 520,
     borderTopLeftRadius: 24,
@@ -68,5 +70,5 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', paddingTop: 8, paddingHorizontal: 4 },
   title: { flex: 1, paddingLeft: GUTTER },
   // Room for a month that spans six weeks.
-  calendar: { height: 440 },
+  calendar: { height: 440, flexShrink: 1 },
 });
