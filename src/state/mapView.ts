@@ -12,9 +12,12 @@ interface MapView {
   /** Null until the map has first been shown. */
   camera: MapCamera | null;
   isKeepingCentred: boolean;
+  /** The camera shows the followed route's stage, and so moves on with each day. */
+  isFramingStage: boolean;
 }
 
 export const useMapView = createRemembered<MapView>('map-view', {
   camera: null,
   isKeepingCentred: false,
+  isFramingStage: false,
 });

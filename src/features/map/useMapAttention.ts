@@ -26,7 +26,10 @@ export interface MapAttention {
 export function useMapAttention(fix: Fix | null, subjectExtent: Extent | undefined): MapAttention {
   const [card, setCard] = useState<OpenCard>(null);
   const [holdsPoi, setHoldsPoi] = useState(false);
-  const [framed, setFramed] = useState<'subject' | 'stage' | null>('subject');
+  const [framed, setFramed] = useState<'subject' | 'stage' | null>(() =>
+    useMapView.getState().isFramingStage && !subjectExtent ? 'stage' : 'subject',
+  );
+  useEffect(() => void useMapView.setState({ isFramingStage: framed === 'stage' }), [framed]);
   const isKeepingCentred = useMapView((view) => view.isKeepingCentred);
   const pois = useInstalledPack((installed) => installed.content?.pois);
 
