@@ -11,7 +11,7 @@ export class GpxError extends Error {
   }
 }
 
-export const GPX_LIMIT_BYTES = 20 * 1024 * 1024;
+const GPX_LIMIT_BYTES = 20 * 1024 * 1024;
 
 /** Called with the size that the file system reports, before anything is read. */
 export function checkGpxSize(sizeBytes: number): void {

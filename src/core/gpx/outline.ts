@@ -7,7 +7,7 @@ const TAGS_PER_STEP = 2000;
 const LONGEST_PIECE = 10_000;
 
 /** The tracks of a file, or its routes, as XML that is still to be parsed. */
-export class LineXml {
+class LineXml {
   /**
    * Points as `<p lat lon>height<t>time</t></p>`, a few hundred to a string. The parser's cost is
    * by the tag and by the character, so it is given no more than this.
