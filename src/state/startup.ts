@@ -1,3 +1,6 @@
+// Loaded now, and not with the screens that use them, so that the splash waits for their values.
+import './follow/follow';
+import './mapView';
 import { startAnalytics } from './analytics/analytics';
 import { restorePack } from './pack/download';
 import { rememberedValuesLoaded } from './remembered';

@@ -17,12 +17,13 @@ const FONTS = {
 };
 
 void preventAutoHideAsync();
+// The database opens while React draws the first screen.
+void startUp();
 
 /** Holds the splash until fonts and settings have loaded or failed: neither may keep Safety shut. */
 export function useAppReady(): boolean {
   const [isReady, setReady] = useState(false);
   useEffect(() => {
-    void startUp();
     void Promise.allSettled([loadAsync(FONTS), rememberedValuesLoaded()]).then(() => {
       setReady(true);
       hide();
