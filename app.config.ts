@@ -69,7 +69,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/brand/icon.png' },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     '@maplibre/maplibre-react-native',
     './plugins/withNoDeviceTransfer.ts',
     // The launcher is compiled into debug builds only, but its link scheme would reach a release.

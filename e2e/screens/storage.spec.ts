@@ -1,9 +1,9 @@
+import { manyRecordsSql } from '../../test/manyRecords';
 import { expect } from '../support/fixtures';
 import { seedDatabase } from '../support/records';
-import { openTab, shown } from '../support/steps';
+import { button, downloadPack, openTab, shown } from '../support/steps';
 import { test } from '../support/tour';
 import { storedRows } from '../support/usage';
-import { manyRecordsSql } from '../../test/manyRecords';
 
 test('while the database is opening', async ({ page, inspect }) => {
   await page.addInitScript(() => (Worker.prototype.postMessage = () => undefined));
@@ -31,4 +31,21 @@ test('a newer release’s database is left alone, and Safety works', async ({ pa
   await openTab(page, 'Safety');
   await expect(shown(page, 'Breathless at rest').first()).toBeAttached();
   expect(await storedRows(page, /journal_entries/)).toHaveLength(3);
+});
+
+test.describe('with saved values that the map cannot use', () => {
+  test.use({ expectedErrors: /TypeError/ });
+
+  test('only the map fails, and an unknown link leads to it', async ({ page, inspect }) => {
+    await downloadPack(page);
+    await page.addInitScript(() =>
+      localStorage.setItem('map-view', JSON.stringify({ version: 1, state: { camera: {} } })),
+    );
+    await page.goto('/no-such-screen');
+    await expect(shown(page, 'This screen could not be shown')).toBeVisible();
+    await inspect('screen-crashed');
+    await openTab(page, 'Safety');
+    await button(page, /^HAPE/).click();
+    await expect(shown(page, 'Coughing up pink froth')).toBeVisible();
+  });
 });

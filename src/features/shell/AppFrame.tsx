@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { Glyph, type GlyphName } from '@ui/Glyph';
-import { StorageGate } from './StorageGate';
+import { ScreenGate } from './ScreenGate';
 import { useAppReady } from './useAppReady';
 import { useAppTheme } from './useAppTheme';
 
@@ -25,9 +25,9 @@ export function AppFrame(): ReactElement | null {
         <Stack
           screenOptions={{ headerShown: false, contentStyle }}
           screenLayout={({ route, children }) => (
-            <StorageGate routeName={route.name} kind="stack">
+            <ScreenGate routeName={route.name} kind="stack">
               {children}
-            </StorageGate>
+            </ScreenGate>
           )}
         />
       </PaperProvider>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Glyph, type GlyphName } from '@ui/Glyph';
 import { FONT_FAMILIES, useTrekTheme } from '@ui/theme';
-import { StorageGate } from './StorageGate';
+import { ScreenGate } from './ScreenGate';
 
 const TABS: { name: string; title: string; icon: GlyphName; activeIcon: GlyphName }[] = [
   { name: 'index', title: 'Map', icon: 'map-outline', activeIcon: 'map' },
@@ -46,9 +46,9 @@ export function MainTabs(): ReactElement {
         },
       }}
       screenLayout={({ route, children }) => (
-        <StorageGate routeName={route.name} kind="tab">
+        <ScreenGate routeName={route.name} kind="tab">
           {children}
-        </StorageGate>
+        </ScreenGate>
       )}
     >
       {TABS.map(({ name, title, icon, activeIcon }) => (

@@ -3,6 +3,7 @@ import { startUp } from '@state/startup';
 import { useStorage } from '@state/storage';
 import { EmptyPrompt } from '@ui/EmptyPrompt';
 import { Page } from '@ui/Page';
+import { CrashGuard } from './CrashGuard';
 
 const PROBLEMS = {
   newer: {
@@ -18,17 +19,17 @@ const PROBLEMS = {
 /** The tab navigator has a gate of its own for each tab. */
 const NEEDS_NO_DATABASE = /^(safety|help|\(tabs\))/;
 
-interface StorageGateProps {
+interface ScreenGateProps {
   routeName: string;
   kind: 'tab' | 'stack';
   children: ReactElement;
 }
 
-/** Stands in for a screen whose database will not open. */
-export function StorageGate({ routeName, kind, children }: StorageGateProps): ReactElement {
+/** Stands in for a screen whose database will not open, or that throws. */
+export function ScreenGate({ routeName, kind, children }: ScreenGateProps): ReactElement {
   const status = useStorage((storage) => storage.status);
   if (status === 'open' || status === 'opening' || NEEDS_NO_DATABASE.test(routeName)) {
-    return children;
+    return <CrashGuard kind={kind}>{children}</CrashGuard>;
   }
   const { title, text } = PROBLEMS[status];
   return (
