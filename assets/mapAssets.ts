@@ -15,6 +15,7 @@ export const GLYPH_FILES: { font: string; range: string; module: number }[] = [
 export const MAP_ICONS: Record<MapIconName, number> = {
   'airport-day': require('./icons/airport-day.png'),
   'airport-night': require('./icons/airport-night.png'),
+  blank: require('./icons/blank.png'),
   'camp-day': require('./icons/camp-day.png'),
   'camp-night': require('./icons/camp-night.png'),
   checkpoint: require('./icons/checkpoint.png'),

@@ -4,12 +4,11 @@ import { join } from 'node:path';
 import * as mdi from '@mdi/js';
 import sharp from 'sharp';
 import { ICON_OVERSAMPLING, type MapIconName } from '@core/map/icons';
-import { mapPalette, TEAHOUSE_BADGE, type MapPalette } from '@core/map/palette';
+import { BADGE_COLORS, mapPalette, type MapPalette } from '@core/map/palette';
 import { PROJECT_ROOT } from '../backend/paths';
 
 const WHITE = '#FFFFFF';
-/** Teal, because a blue disc is the user's own position. */
-const WATER = '#00798C';
+const { water: WATER, teahouse: TEAHOUSE, health: HEALTH, office: OFFICE } = BADGE_COLORS;
 const DISC = 'circle cx="12" cy="12" r="11"';
 const DIAMOND = 'path d="M12 1 23 12 12 23 1 12Z" stroke-linejoin="round"';
 const SQUARE = 'rect x="1.5" y="1.5" width="21" height="21" rx="5"';
@@ -59,10 +58,11 @@ const ICONS: Record<MapIconName, string> = {
   spring: badge(DISC, WATER, shape(mdi.mdiWater, WHITE)),
   stream: badge(DISC, WHITE, shape(mdi.mdiWaves, WATER), WATER),
   pass: badge(DIAMOND, '#6A35A0', strokes('M5.5 7 9 9.5V14.5L5.5 17M18.5 7 15 9.5V14.5L18.5 17')),
-  teahouse: badge(SQUARE, TEAHOUSE_BADGE, shape(mdi.mdiBed, WHITE)),
-  checkpoint: badge(SQUARE, '#3D4A57', shape(mdi.mdiShieldCheck, WHITE)),
-  health: badge(SQUARE, '#1E7A46', shape(mdi.mdiHospital, WHITE)),
-  helipad: badge(SQUARE, '#3D4A57', strokes('M6 4V20M18 4V20M6 12H18')),
+  teahouse: badge(SQUARE, TEAHOUSE, shape(mdi.mdiBed, WHITE)),
+  checkpoint: badge(SQUARE, OFFICE, shape(mdi.mdiShieldCheck, WHITE)),
+  health: badge(SQUARE, HEALTH, shape(mdi.mdiHospital, WHITE)),
+  helipad: badge(SQUARE, OFFICE, strokes('M6 4V20M18 4V20M6 12H18')),
+  blank: svg(24, ''),
   ...marks('day'),
   ...marks('night'),
 };

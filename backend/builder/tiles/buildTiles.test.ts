@@ -188,6 +188,22 @@ test('contours are 50 m apart over fine cells and 200 m over coarse ones', async
   expect(await stepsIn([84.03, 28.7, 84.1, 28.85])).toEqual([1000, 200]);
 });
 
+test('in feet a contour is labelled in hundreds, within 16 m of its height', async () => {
+  const figureOf = (label) => Number(label.replace(/\D/g, ''));
+  const labelled = (await drawn('contour')).filter(({ m }) => m);
+  expect(labelled).toContainEqual({ step: 200, m: '3,200\u00a0m', ft: '10,500\u00a0ft' });
+  for (const { m, ft } of labelled) {
+    expect(figureOf(ft) % 100).toBe(0);
+    expect(Math.abs(figureOf(ft) * 0.3048 - figureOf(m))).toBeLessThan(16);
+  }
+});
+
+test("a stop's name is arranged in the far zooms' tiles only", async () => {
+  const stopAt = async (zoom) => (await drawn('poi', zoom)).find(({ id }) => id === 'stop');
+  expect(await stopAt(8)).toMatchObject({ name: 'Manang', farName: 'Manang', farAnchor: 'right' });
+  expect(await stopAt(10)).not.toHaveProperty('farAnchor');
+});
+
 test.each([
   [10, 2],
   [7, 8],

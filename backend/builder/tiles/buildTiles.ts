@@ -7,6 +7,8 @@ import { groundFeatures } from './groundFeatures';
 import { sampleRelief } from './heightGrid';
 import { namedFeatures } from './namedFeatures';
 import { poiFeatures } from './poiFeatures';
+import { fadedAtSeams, seamsOf, softenedAtSeams } from './seams';
+import { withStopNamesArranged } from './stopNames';
 import { terrainArchive } from './terrainTiles';
 import { trailFeatures } from './trailFeatures';
 import { vectorArchive } from './vectorTiles';
@@ -21,14 +23,19 @@ export async function buildTiles(
   const { bounds } = content.region;
   const osm = sources?.osm ?? NO_MAP_DATA;
   const grid = sources && sampleRelief(sources.relief, bounds);
+  const seams = grid ? seamsOf(grid) : [];
   // Started first, so that it is compressed in the background while the vector tiles are cut.
-  const terrain = terrainArchive(grid, bounds);
+  const terrain = terrainArchive(grid && softenedAtSeams(grid, seams), bounds);
   const summits = readRegion().points.filter(({ kind }) => kind === 'summit');
+  const route = trailFeatures(content.routes, osm.lines);
   const features = {
-    ...groundFeatures(osm, grid ? traceContours(grid) : []),
+    ...groundFeatures(osm, grid ? fadedAtSeams(traceContours(grid), grid, seams) : []),
     ...namedFeatures(content, osm, summits),
-    route: trailFeatures(content.routes, osm.lines),
-    poi: poiFeatures(content, osm.points),
+    route,
+    poi: withStopNamesArranged(
+      poiFeatures(content, osm.points),
+      route.flatMap(({ shape }) => shape.paths),
+    ),
   };
   return { map: await vectorArchive(features, bounds), terrain: await terrain };
 }

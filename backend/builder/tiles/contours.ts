@@ -5,6 +5,8 @@ import { reversed, type Path } from './shapes';
 export interface Contour {
   metres: number;
   path: Path;
+  /** Below 1 where the line fades out towards coarser terrain. */
+  strength?: number;
 }
 
 /** A file's heights err by roughly a quarter of its cell, so closer lines would be fiction. */
@@ -14,6 +16,10 @@ export function contourStepFor(cellMetres: number): ContourStep {
   const closest = cellMetres * CLOSEST_STEP_PER_CELL;
   return CONTOUR_STEPS.findLast((step) => step >= closest) ?? CONTOUR_STEPS[0];
 }
+
+/** The largest step that a level belongs to. */
+export const stepOfLevel = (metres: number): ContourStep =>
+  CONTOUR_STEPS.find((step) => metres % step === 0)!;
 
 /** The step of each square between four heights, by its top left corner; 0 around the rim. */
 function stepsOf({ width, height, cellMetres }: SurveyedGrid): Uint16Array {

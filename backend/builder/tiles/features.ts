@@ -13,6 +13,8 @@ export interface MapFeature<Layer extends TileLayerName = TileLayerName> {
   minZoom: number;
   shape: Shape;
   properties: TileLayers[Layer];
+  /** Properties that only one zoom's tiles hold. For points. */
+  addedAtZoom?: Record<number, Partial<TileLayers[Layer]>>;
 }
 
 export type MapFeatures = { [Layer in TileLayerName]?: MapFeature<Layer>[] };
@@ -23,6 +25,15 @@ export function heightLabels(metres: number, isEstimated = false): HeightLabels 
   const about = (unit: HeightUnit, stepM: number): string =>
     `c.\u00a0${heightText(Math.round(metres / stepM) * stepM, unit)}`;
   return { m: about('m', 10), ft: about('ft', 50 / FEET_PER_METRE) };
+}
+
+/** Rounding to this moves a label by 15 m at most, less than the terrain errs on a mountainside. */
+const CONTOUR_LABEL_STEP_M = 100 / FEET_PER_METRE;
+
+/** Contours lie at round metres. In feet they are labelled to the nearest hundred. */
+export function contourLabels(metres: number): HeightLabels {
+  const rounded = Math.round(metres / CONTOUR_LABEL_STEP_M) * CONTOUR_LABEL_STEP_M;
+  return { m: heightText(metres, 'm'), ft: heightText(rounded, 'ft') };
 }
 
 export const labelOf = (tags: Tags): string | undefined => drawableName(namesOf(tags).name);

@@ -1,16 +1,10 @@
 // The ground as OpenStreetMap and the elevation files describe it.
 import { extentOf, type LonLat } from '@core/geo/coordinates';
 import { METRES_PER_DEGREE } from '@core/geo/distance';
-import {
-  CONTOUR_STEPS,
-  TILE_ZOOMS,
-  type ContourStep,
-  type CoverKind,
-  type WayKind,
-} from '@core/map/tileSchema';
+import { TILE_ZOOMS, type ContourStep, type CoverKind, type WayKind } from '@core/map/tileSchema';
 import type { OsmArea, OsmData, OsmLine, Tags } from '../sources/model';
-import type { Contour } from './contours';
-import { heightLabels, labelOf, zoomToSpan, type MapFeature, type MapFeatures } from './features';
+import { stepOfLevel, type Contour } from './contours';
+import { contourLabels, labelOf, zoomToSpan, type MapFeature, type MapFeatures } from './features';
 import { areaShape, lineShape } from './shapes';
 
 function lookup<Kind extends string>(groups: Record<Kind, string>): Map<string | undefined, Kind> {
@@ -106,12 +100,12 @@ function buildingOf({ tags, polygons }: OsmArea): MapFeature<'building'>[] {
   }));
 }
 
-function contourOf({ metres, path }: Contour): MapFeature<'contour'> {
-  const step = CONTOUR_STEPS.find((candidate) => metres % candidate === 0)!;
+function contourOf({ metres, path, strength }: Contour): MapFeature<'contour'> {
+  const step = stepOfLevel(metres);
   return {
     minZoom: CONTOUR_ZOOMS[step],
     shape: { kind: 'line', paths: [path] },
-    properties: step >= 200 ? { step, ...heightLabels(metres) } : { step },
+    properties: { step, strength, ...(step >= 200 && contourLabels(metres)) },
   };
 }
 

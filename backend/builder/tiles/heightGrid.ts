@@ -24,7 +24,7 @@ export interface SurveyedGrid extends HeightGrid {
   cellMetres: Uint16Array;
 }
 
-const worldPixels = (zoom: number): number => TERRAIN_TILE_PIXELS * 2 ** zoom;
+const worldPixels = (zoom: number): number => TERRAIN_TILE_PIXELS << zoom;
 
 export const xOfColumn = (grid: HeightGrid, column: number): number =>
   (grid.left + column + 0.5) / worldPixels(grid.zoom);
@@ -33,6 +33,15 @@ export const yOfRow = (grid: HeightGrid, row: number): number =>
 
 const pixelMetres = (zoom: number, lat: number): number =>
   (360 * METRES_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE)) / worldPixels(zoom);
+
+export const metresPerPixel = (grid: HeightGrid): number =>
+  pixelMetres(grid.zoom, latOfY(yOfRow(grid, grid.height / 2)));
+
+/** The index of the pixel under a point of the grid, given in Mercator. */
+export function pixelAt({ zoom, left, top, width }: HeightGrid, x: number, y: number): number {
+  const world = worldPixels(zoom);
+  return (Math.floor(y * world) - top) * width + Math.floor(x * world) - left;
+}
 
 /** The first zoom whose pixels are about as fine as the finest elevation file. */
 function zoomFor(relief: Relief, [west, south, east, north]: Extent): number {

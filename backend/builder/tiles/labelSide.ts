@@ -1,37 +1,50 @@
 import type { Located } from '@core/geo/coordinates';
 import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '@core/geo/distance';
+import { LABEL_ANCHORS } from '@core/map/labelSizes';
 import type { LabelAnchor } from '@core/map/tileSchema';
+import type { Poi } from '@core/pack/poi';
+import { metresPerDp } from '@core/mapView/camera';
 import type { FindNear } from '../pois/nearby';
+import { labelBox, squareBox, touches, type Box } from './labelBox';
 
-/** A village's label on the ground, at the zoom where it first keeps to one side. */
-const LABEL_M = { width: 1100, height: 450 };
+/** The zooms at which a village's name keeps to one side. */
+const NEAR_ZOOMS = [12, 13, 14, 15, 16, 17];
+const TEXT_DP = 15;
+const OFFSET_EM = 1.1;
+const BADGE = squareBox(20);
+const ROUTE_LINE = squareBox(4);
+const REACH_M = 1500;
+/** A station is drawn over the name; any other badge gives way to it. */
+const HARMS = { route: 3, teahouse: 1, station: 30, otherBadge: 4 };
 
-/** Which way the label lies from its point, east and north, in order of preference. */
-const SIDES: [anchor: LabelAnchor, east: number, north: number][] = [
-  ['left', 1, 0],
-  ['right', -1, 0],
-  ['bottom', 0, 1],
-  ['top', 0, -1],
-  ['bottom-left', 1, 1],
-  ['top-left', 1, -1],
-  ['bottom-right', -1, 1],
-  ['top-right', -1, -1],
-];
+function harmOf({ type, waterKind }: Poi): number {
+  if (waterKind === 'station') return HARMS.station;
+  return type === 'teahouse' ? HARMS.teahouse : HARMS.otherBadge;
+}
 
-/** The anchor that keeps a label most clear of the routes, and so of the lodges along them. */
-export function clearestAnchor(at: Located, nearRoute: FindNear<Located>): LabelAnchor {
-  const shrink = Math.cos(at[1] * RADIANS_PER_DEGREE);
-  const points = nearRoute(at, LABEL_M.width).map(({ item, metres }) => ({
-    // In half labels, so that a label covers from -1 to 1 about its middle.
-    x: ((item[0] - at[0]) * METRES_PER_DEGREE * shrink * 2) / LABEL_M.width,
-    y: ((item[1] - at[1]) * METRES_PER_DEGREE * 2) / LABEL_M.height,
-    // Closer in, the label shrinks on the ground and covers only what is near.
-    harm: 1 / (metres + 100),
-  }));
-  const harms = SIDES.map(([, east, north]) =>
-    points
-      .filter(({ x, y }) => Math.abs(x - east * 1.05) < 1 && Math.abs(y - north * 1.1) < 1)
-      .reduce((sum, { harm }) => sum + harm, 0),
-  );
-  return SIDES[harms.indexOf(Math.min(...harms))]![0];
+/** The anchor that keeps a village's name and height most clear of the routes and the badges. */
+export function clearestAnchor(
+  { name, lon, lat }: Poi,
+  nearRoute: FindNear<Located>,
+  nearBadge: FindNear<Poi>,
+): LabelAnchor {
+  const route = nearRoute([lon, lat], REACH_M).map(({ item }) => item);
+  const badges = nearBadge([lon, lat], REACH_M).map(({ item }) => item);
+  const shrink = Math.cos(lat * RADIANS_PER_DEGREE);
+
+  function harmAt(label: Box, zoom: number): number {
+    const dpPerDegree = METRES_PER_DEGREE / metresPerDp(lat, zoom);
+    const covers = (box: Box, east: number, north: number): boolean =>
+      touches(label, box, (east - lon) * shrink * dpPerDegree, (lat - north) * dpPerDegree);
+    const onRoute = route.some((point) => covers(ROUTE_LINE, point[0], point[1]));
+    return badges
+      .filter((badge) => covers(BADGE, badge.lon, badge.lat))
+      .reduce((sum, badge) => sum + harmOf(badge), onRoute ? HARMS.route : 0);
+  }
+
+  const harms = LABEL_ANCHORS.map((anchor) => {
+    const label = labelBox([name, 'c. 0,000 m'], anchor, TEXT_DP, OFFSET_EM);
+    return NEAR_ZOOMS.reduce((sum, zoom) => sum + harmAt(label, zoom), 0);
+  });
+  return LABEL_ANCHORS[harms.indexOf(Math.min(...harms))]!;
 }

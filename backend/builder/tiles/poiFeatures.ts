@@ -70,6 +70,10 @@ export function poiFeatures(content: PackContent, mapped: OsmPoint[]): MapFeatur
     routes.flatMap(({ geometry }) => geometry),
     (point) => point,
   );
+  const nearBadge = indexByPlace(
+    pois.filter(({ type }) => type !== 'village'),
+    ({ lon, lat }) => [lon, lat],
+  );
   const nearSettlement = indexByPlace(
     mapped.filter(({ tags }) => SETTLEMENTS.has(tags.place)),
     ({ at }) => at,
@@ -103,7 +107,7 @@ export function poiFeatures(content: PackContent, mapped: OsmPoint[]): MapFeatur
         symbol,
         name: shortName(poi),
         isMajor: isMajor || undefined,
-        anchor: type === 'village' ? clearestAnchor([poi.lon, poi.lat], nearRoute) : undefined,
+        anchor: type === 'village' ? clearestAnchor(poi, nearRoute, nearBadge) : undefined,
         rank: (SYMBOLS.indexOf(symbol) + 1) * RANKS_PER_SYMBOL - weight,
         ...heightOf(poi),
       },

@@ -40,14 +40,22 @@ function pointsOf(path: Path): Ring {
   return points as Ring;
 }
 
-function encodeLayer(name: string, extent: number, features: TileFeature[]): Uint8Array {
+function encodeLayer(
+  name: string,
+  zoom: number,
+  extent: number,
+  features: TileFeature[],
+): Uint8Array {
   const feature = (i: number): VectorTileFeatureLike => {
     const { source, paths } = features[i]!;
     return {
       id: undefined,
       type: GEOMETRY_TYPES[source.shape.kind],
       extent,
-      properties: source.properties as VectorTileFeatureLike['properties'],
+      properties: {
+        ...source.properties,
+        ...source.addedAtZoom?.[zoom],
+      } as VectorTileFeatureLike['properties'],
       loadGeometry: () => paths.map(pointsOf),
     };
   };
@@ -84,7 +92,7 @@ function cutLayer(
     });
   }
   return contents.map((content) =>
-    content.size > 0 ? encodeLayer(name, extent, [...content.values()]) : undefined,
+    content.size > 0 ? encodeLayer(name, z, extent, [...content.values()]) : undefined,
   );
 }
 

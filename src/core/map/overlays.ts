@@ -1,14 +1,16 @@
 import type { LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
-import { highlightLayers, roadMarkLayer, trackLayers, trailLayers } from './layers/lines';
+import { badgeDotLayer, badgeLayer, badgeNameLayer, stationRoomLayer } from './layers/badges';
+import {
+  highlightLayers,
+  roadMarkLayer,
+  trackLayers,
+  trailLayers,
+  trailRoomLayer,
+} from './layers/lines';
 import { lesserNameLayers, peakLayer } from './layers/names';
 import type { MapLook } from './layers/parts';
-import {
-  badgeLayer,
-  badgeNameLayer,
-  passLayer,
-  teahouseDotLayer,
-  villageLayers,
-} from './layers/pois';
+import { passMarkLayer, passNameLayer } from './layers/passes';
+import { stopMarkLayer, stopNameLayers, villageLayers } from './layers/villages';
 import { mapPalette, type MapPalette } from './palette';
 
 /** The GeoJSON sources that the map screen feeds. */
@@ -98,25 +100,28 @@ export function overlayLayers({ shown, ...look }: OverlayOptions): LayerSpecific
   const palette = mapPalette(look.isDark);
   return [
     ...accuracyLayers(palette),
-    ...toggled(shown.trail, ...trailLayers(palette)),
+    ...toggled(shown.trail, trailRoomLayer(), ...trailLayers(palette)),
     ...highlightLayers(OVERLAY_SOURCES.highlight, palette),
     ...toggled(shown.trail, roadMarkLayer(palette)),
     ...trackLayers(OVERLAY_SOURCES.tracks, palette),
     selectedLayer(palette),
-    ...toggled(shown.teahouses, teahouseDotLayer()),
+    ...toggled(shown.teahouses, badgeDotLayer('teahouse')),
+    badgeDotLayer('service'),
+    ...toggled(shown.water, badgeDotLayer('water-point')),
     ...lesserNameLayers(look),
     ...toggled(shown.water, badgeNameLayer('water-point', look)),
     ...toggled(shown.teahouses, badgeNameLayer('teahouse', look)),
     badgeNameLayer('service', look),
     ...toggled(shown.teahouses, badgeLayer('teahouse')),
     badgeLayer('service'),
-    ...toggled(shown.water, badgeLayer('water-point')),
-    ...villageLayers('village', look),
+    ...toggled(shown.water, badgeLayer('water-point'), stationRoomLayer()),
+    ...villageLayers(look),
     peakLayer(look),
-    ...toggled(shown.passes, passLayer('side-pass', look)),
-    ...villageLayers('stop', look),
+    ...stopNameLayers(look),
+    ...toggled(shown.passes, passNameLayer('side-pass', look), passNameLayer('pass', look)),
+    stopMarkLayer(look),
     ...toggled(shown.water, badgeLayer('station')),
-    ...toggled(shown.passes, passLayer('pass', look)),
+    ...toggled(shown.passes, passMarkLayer()),
     ...positionLayers(palette),
   ];
 }

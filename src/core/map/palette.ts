@@ -1,4 +1,10 @@
-export const TEAHOUSE_BADGE = '#7A4419';
+export const BADGE_COLORS = {
+  teahouse: '#7A4419',
+  /** Teal, because a blue disc is the user's own position. */
+  water: '#00798C',
+  health: '#1E7A46',
+  office: '#3D4A57',
+} as const;
 
 const DAY = {
   paper: '#F3EEE1',

@@ -8,14 +8,15 @@ import {
 import spec from '@maplibre/maplibre-gl-style-spec/src/reference/v8.json';
 import { PROJECT_ROOT } from '../../../backend/paths';
 import { wholeStyle } from '../mapView/wholeStyle';
+import { BLANK_ICON } from './icons';
 import { MAP_FONTS } from './lettering';
 import { TAPPABLE_LAYER_IDS } from './overlays';
 
 const ALL = { trail: true, teahouses: true, water: true, passes: true };
 
-function styleOf({ isDark = false, unit = 'm', shown = ALL } = {}) {
+function styleOf({ isDark = false, unit = 'm', shown = ALL, textScale = 1 } = {}) {
   const archives = { map: 'file:///pack/map.pmtiles', terrain: 'file:///pack/terrain.pmtiles' };
-  const setup = { isDark, unit, archives, region: [83.3, 28.1, 84.7, 29] };
+  const setup = { isDark, unit, textScale, archives, region: [83.3, 28.1, 84.7, 29] };
   return wholeStyle(setup, shown, 'file:///glyphs/{fontstack}/{range}.pbf');
 }
 
@@ -87,7 +88,7 @@ function lackedBy(layer) {
 
 describe.each([
   { isDark: false, unit: 'm' },
-  { isDark: true, unit: 'ft' },
+  { isDark: true, unit: 'ft', textScale: 1.3 },
 ])('the style for %j', (look) => {
   const style = styleOf(look);
 
@@ -115,7 +116,7 @@ describe.each([
   test.each([11, 13, 16])('gives each kind of place its own tappable icon at zoom %i', (zoom) => {
     const icons = POIS.map((poi) => {
       const layers = layersFor(style, 'poi', poi, zoom).filter(
-        ({ layout }) => layout?.['icon-image'],
+        ({ layout }) => layout?.['icon-image'] && layout['icon-image'] !== BLANK_ICON,
       );
       expect(layers).toHaveLength(1);
       expect(TAPPABLE_LAYER_IDS).toContain(layers[0].id);
@@ -148,7 +149,50 @@ test('a toggle hides its own places and changes nothing but visibility', () => {
   }
 });
 
-test('passes, then overnight stops, win room over every other label', () => {
-  const lettered = styleOf().layers.filter(({ layout }) => layout?.['text-field']);
-  expect(lettered.slice(-3).map(({ id }) => id)).toEqual(['stop-far', 'stop', 'pass']);
+const letteredLayers = (style) => style.layers.filter(({ layout }) => layout?.['text-field']);
+
+test('passes, then overnight stops, win room over every other label, and none may overlap', () => {
+  const lettered = letteredLayers(styleOf());
+  expect(lettered.slice(-6).map(({ id }) => id)).toEqual([
+    'stop-far',
+    'stop-unarranged',
+    'stop-arranged',
+    'stop',
+    'side-pass',
+    'pass',
+  ]);
+  expect(lettered.filter(({ layout }) => layout['text-allow-overlap'])).toEqual([]);
+});
+
+test.each([1, 1.3])(
+  'at text size %d a stop has one name at each zoom, arranged or not',
+  (textScale) => {
+    const stop = { type: 'village', symbol: 'village', isMajor: true };
+    const layers = letteredLayers(styleOf({ textScale }));
+    for (const properties of [stop, { ...stop, farName: 'Manang', farAnchor: 'top' }]) {
+      for (const zoom of [6.5, 7.7, 9, 11.9, 12, 17]) {
+        expect(layersFor({ layers }, 'poi', properties, zoom)).toHaveLength(1);
+      }
+    }
+  },
+);
+
+test.each([
+  [0.85, 1],
+  [1.3, 1.3],
+  [3, 1.5],
+])('a text size of %d enlarges all lettering by %d', (textScale, factor) => {
+  const usual = new Map(letteredLayers(styleOf()).map((layer) => [layer.id, layer]));
+  const sizeOf = ({ layout }) => Number(valueOf(layout['text-size'], {}, 12.5));
+  for (const layer of letteredLayers(styleOf({ textScale }))) {
+    expect(sizeOf(layer) / sizeOf(usual.get(layer.id))).toBeCloseTo(factor);
+  }
+});
+
+test('a contour is drawn in full unless it has a strength', () => {
+  const opacityOf = (properties) => {
+    const [{ paint }] = layersFor(styleOf(), 'contour', properties, 14);
+    return Number(valueOf(paint['line-opacity'], properties, 14));
+  };
+  expect(opacityOf({ step: 50, strength: 0.4 }) / opacityOf({ step: 50 })).toBeCloseTo(0.4);
 });

@@ -31,7 +31,8 @@ interface Ranked {
 /** The properties of each layer's features. */
 export interface TileLayers {
   cover: { kind: CoverKind };
-  contour: { step: ContourStep } & HeightLabels;
+  /** A line that fades out towards coarser terrain has a `strength`, between 0 and 1. */
+  contour: { step: ContourStep; strength?: number } & HeightLabels;
   waterway: { kind: 'river' | 'stream'; name?: string; isSeasonal?: true };
   way: { kind: WayKind; isBridge?: true };
   building: Record<string, never>;
@@ -45,6 +46,9 @@ export interface TileLayers {
     /** An overnight stop, or a pass that a route crosses. */
     isMajor?: true;
     anchor?: LabelAnchor;
+    /** A stop's name with its line break, and its side, where a far zoom has room for it. */
+    farName?: string;
+    farAnchor?: LabelAnchor;
   } & Ranked &
     HeightLabels;
   peak: { name?: string } & Ranked & HeightLabels;

@@ -3,6 +3,7 @@ import type { Extent } from '../geo/coordinates';
 import type { MapLook } from '../map/layers/parts';
 import { OVERLAY_SOURCES, overlayLayers, type OverlayOptions } from '../map/overlays';
 import { baseStyle } from '../map/style';
+import { withTextScale } from '../map/textScale';
 import { NO_SHAPES } from './shapes';
 
 export type ShownLayers = OverlayOptions['shown'];
@@ -20,7 +21,7 @@ export interface StyleSetup extends MapLook {
  * After it has loaded, only shapes and visibility change.
  */
 export function wholeStyle(
-  { isDark, unit, archives, region }: StyleSetup,
+  { isDark, unit, archives, region, textScale = 1 }: StyleSetup,
   shown: ShownLayers,
   glyphsUrl: string,
 ): StyleSpecification {
@@ -32,7 +33,9 @@ export function wholeStyle(
   return {
     ...base,
     sources: { ...base.sources, ...Object.fromEntries(shapeSources) },
-    layers: [...base.layers, ...overlayLayers({ isDark, unit, shown })],
+    layers: [...base.layers, ...overlayLayers({ isDark, unit, textScale, shown })].map((layer) =>
+      withTextScale(layer, textScale),
+    ),
   };
 }
 

@@ -26,22 +26,26 @@ function routesExtent(): Extent | null {
   return points?.length ? extentOf(points) : null;
 }
 
-/** A new pack, theme or unit needs a new style, and so a new canvas, which opens where the old was. */
+/** A new pack, theme, unit or text size needs a new style, and so a new canvas, which opens where the old was. */
 export function useCanvasSetup(
   { archives, region: { bounds } }: InstalledPack,
   window: MapWindow,
 ): CanvasControl {
-  const isDark = useTrekTheme().dark;
+  const { dark: isDark, textScale } = useTrekTheme();
   const unit = useHeightUnit();
   const [attempt, setAttempt] = useState(0);
-  const key = [archives.map, isDark, unit, attempt].join();
+  const key = [archives.map, isDark, unit, textScale, attempt].join();
 
   function begin(): CanvasLife {
     const camera = confined(
       useMapView.getState().camera ?? framing(routesExtent() ?? bounds, window),
       bounds,
     );
-    return { key, setup: { archives, region: bounds, isDark, unit, camera }, phase: 'loading' };
+    return {
+      key,
+      setup: { archives, region: bounds, isDark, unit, textScale, camera },
+      phase: 'loading',
+    };
   }
 
   const [hasSettled, setSettled] = useState(false);

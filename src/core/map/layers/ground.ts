@@ -1,4 +1,7 @@
-import type { LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type {
+  ExpressionSpecification as Expression,
+  LayerSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
 import type { HeightUnit } from '../../format/figures';
 import { MAP_FONTS } from '../lettering';
 import type { MapPalette } from '../palette';
@@ -59,6 +62,8 @@ export function coverLayers(palette: MapPalette): LayerSpecification[] {
   return kinds.map((kind) => coverLayer(kind, palette));
 }
 
+const faded = (opacity: number): Expression => ['*', opacity, ['coalesce', ['get', 'strength'], 1]];
+
 export function contourLayers(palette: MapPalette): LayerSpecification[] {
   const contours = { type: 'line', ...fromPack('contour') } as const;
   return [
@@ -70,7 +75,10 @@ export function contourLayers(palette: MapPalette): LayerSpecification[] {
       paint: {
         'line-color': palette.contour,
         'line-width': byZoom([12, 0.5], [15, 0.8]),
-        'line-opacity': byZoom([12, ['case', ['<', ['get', 'step'], 100], 0, 0.35]], [13, 0.4]),
+        'line-opacity': byZoom(
+          [12, ['case', ['<', ['get', 'step'], 100], 0, faded(0.35)]],
+          [13, faded(0.4)],
+        ),
       },
     },
     {
@@ -81,7 +89,7 @@ export function contourLayers(palette: MapPalette): LayerSpecification[] {
       paint: {
         'line-color': palette.contour,
         'line-width': byZoom([11, ['match', ['get', 'step'], 1000, 0.9, 0.55]], [14, 1.2]),
-        'line-opacity': byZoom([10, 0.3], [13, 0.6]),
+        'line-opacity': byZoom([10, faded(0.3)], [13, faded(0.6)]),
       },
     },
   ];

@@ -4,8 +4,9 @@ import type {
   LayerSpecification,
   LineLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
+import { BLANK_ICON } from '../icons';
 import type { MapPalette } from '../palette';
-import { byZoom, fromPack, isOneOf, ROUND } from './parts';
+import { byZoom, fromPack, iconSize, isOneOf, ROUND } from './parts';
 
 const trailWidth = (extra: number): Expression =>
   byZoom([7, 1.5 + extra * 0.6], [11, 2.7 + extra * 0.85], [14, 4 + extra], [17, 7 + extra]);
@@ -31,6 +32,25 @@ export function trailLayers(palette: MapPalette): LayerSpecification[] {
     stroke('trail-edge', routes, palette.routeEdge, 1.8),
     stroke('trail', routes, palette.route, 0),
   ];
+}
+
+/** Keeps the labels of contours and rivers, which a route would be drawn across, off the routes. */
+export function trailRoomLayer(): LayerSpecification {
+  return {
+    id: 'trail-room',
+    type: 'symbol',
+    ...fromPack('route'),
+    minzoom: 11,
+    filter: isOneOf('kind', 'whole'),
+    layout: {
+      'symbol-placement': 'line',
+      'symbol-spacing': 14,
+      'icon-image': BLANK_ICON,
+      'icon-size': iconSize([11, 0.15], [17, 0.3]),
+      'icon-padding': 0,
+      'icon-allow-overlap': true,
+    },
+  };
 }
 
 /** Where a route follows a jeep road it is a double line, as the road itself is. */

@@ -1,8 +1,5 @@
 // Peaks, landmarks and lesser names: there to be read, not tapped.
-import type {
-  ExpressionSpecification as Expression,
-  LayerSpecification,
-} from '@maplibre/maplibre-gl-style-spec';
+import type { LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
 import { MAP_FONTS } from '../lettering';
 import { mapPalette } from '../palette';
 import {
@@ -12,6 +9,7 @@ import {
   inked,
   isOneOf,
   markIcon,
+  NAME,
   nameOverHeight,
   type MapLook,
 } from './parts';
@@ -19,7 +17,6 @@ import {
 export function lesserNameLayers(look: MapLook): LayerSpecification[] {
   const palette = mapPalette(look.isDark);
   const places = { type: 'symbol', ...fromPack('place') } as const;
-  const name: Expression = ['get', 'name'];
   return [
     {
       id: 'locality',
@@ -27,7 +24,7 @@ export function lesserNameLayers(look: MapLook): LayerSpecification[] {
       minzoom: 12.5,
       filter: isOneOf('kind', 'locality'),
       layout: {
-        'text-field': name,
+        'text-field': NAME,
         'text-font': [MAP_FONTS.regular],
         'text-size': byZoom([12, 10.5], [16, 13]),
         'text-max-width': 7,
@@ -43,7 +40,7 @@ export function lesserNameLayers(look: MapLook): LayerSpecification[] {
       layout: {
         'icon-image': markIcon(['get', 'kind'], look),
         'icon-size': iconSize([11, 0.85], [15, 1]),
-        'text-field': ['step', ['zoom'], '', 14, name],
+        'text-field': ['step', ['zoom'], '', 14, NAME],
         'text-font': [MAP_FONTS.regular],
         'text-size': 11,
         'text-anchor': 'top',
@@ -59,7 +56,7 @@ export function lesserNameLayers(look: MapLook): LayerSpecification[] {
       filter: ['all', isOneOf('kind', 'lake', 'glacier'), ['>=', ['zoom'], ['get', 'rank']]],
       layout: {
         'symbol-sort-key': ['get', 'rank'],
-        'text-field': name,
+        'text-field': NAME,
         'text-font': [MAP_FONTS.italic],
         'text-size': byZoom([10, 11], [15, 14]),
         'text-max-width': 6,

@@ -14,7 +14,11 @@ export const PACK_SOURCE = 'pack';
 export interface MapLook {
   isDark: boolean;
   unit: HeightUnit;
+  /** How much larger than normal the user has asked text to be. */
+  textScale?: number;
 }
+
+export const NAME: Expression = ['get', 'name'];
 
 export const fromPack = (layer: TileLayerName): { source: string; 'source-layer': string } => ({
   source: PACK_SOURCE,
@@ -60,7 +64,7 @@ export const markIcon = (name: string | Expression, { isDark }: MapLook): Expres
 
 export const nameOverHeight = ({ unit }: MapLook): Expression => [
   'format',
-  ['get', 'name'],
+  NAME,
   {},
   ['case', ['has', unit], ['concat', '\n', ['get', unit]], ''],
   { 'font-scale': 0.85 },

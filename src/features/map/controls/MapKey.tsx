@@ -3,8 +3,10 @@ import { Image, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import Svg, { Line } from 'react-native-svg';
 import { MAP_ICONS } from '@assets/mapAssets';
+import type { HeightUnit } from '@core/format/figures';
 import type { MapIconName } from '@core/map/icons';
 import { mapPalette, type MapPalette } from '@core/map/palette';
+import { useHeightUnit } from '@state/settings';
 import { useTrekTheme } from '@ui/theme';
 
 const SIZE = 24;
@@ -22,6 +24,7 @@ const LINES = {
     ['routeCore', 1.5],
   ],
   gpx: [['track', 4]],
+  contour: [['contour', 1.5]],
   footpath: [['path', 2, '6 3']],
   road: [
     ['roadEdge', 6],
@@ -72,11 +75,18 @@ const ENTRIES: [KeySymbolName, string][] = [
   ['helipad', 'Helipad'],
 ];
 
+/** In feet the contours' labels are rounded, and rise by uneven steps. */
+const CONTOUR_WORDS: Record<HeightUnit, string> = {
+  m: 'Heavy contour, every 200 m',
+  ft: 'Heavy contour, about every 650 ft',
+};
+
 export function MapKey(): ReactElement {
   const { textScale } = useTrekTheme();
+  const entries: typeof ENTRIES = [...ENTRIES, ['contour', CONTOUR_WORDS[useHeightUnit()]]];
   return (
     <View style={styles.key}>
-      {ENTRIES.map(([name, label]) => (
+      {entries.map(([name, label]) => (
         <View key={name} style={[styles.entry, { flexBasis: 135 * textScale }]}>
           <KeySymbol name={name} />
           <Text variant="bodyMedium" style={styles.label}>
