@@ -5,7 +5,7 @@ import type { LabelAnchor } from '@core/map/tileSchema';
 import type { Poi } from '@core/pack/poi';
 import { metresPerDp } from '@core/mapView/camera';
 import type { FindNear } from '../pois/nearby';
-import { labelBox, squareBox, touches, type Box } from './labelBox';
+import { labelBox, squareBox, touches } from './labelBox';
 
 /** The zooms at which a village's name keeps to one side. */
 const NEAR_ZOOMS = [12, 13, 14, 15, 16, 17];
@@ -14,6 +14,8 @@ const OFFSET_EM = 1.1;
 const BADGE = squareBox(20);
 const ROUTE_LINE = squareBox(4);
 const REACH_M = 1500;
+const LONGEST_DP = 200;
+const TALLEST_DP = 50;
 /** A station is drawn over the name; any other badge gives way to it. */
 const HARMS = { route: 3, teahouse: 1, station: 30, otherBadge: 4 };
 
@@ -31,20 +33,27 @@ export function clearestAnchor(
   const route = nearRoute([lon, lat], REACH_M).map(({ item }) => item);
   const badges = nearBadge([lon, lat], REACH_M).map(({ item }) => item);
   const shrink = Math.cos(lat * RADIANS_PER_DEGREE);
+  const labels = LABEL_ANCHORS.map((anchor) =>
+    labelBox([name, 'c. 0,000 m'], anchor, TEXT_DP, OFFSET_EM),
+  );
+  const harms = labels.map(() => 0);
 
-  function harmAt(label: Box, zoom: number): number {
+  for (const zoom of NEAR_ZOOMS) {
     const dpPerDegree = METRES_PER_DEGREE / metresPerDp(lat, zoom);
-    const covers = (box: Box, east: number, north: number): boolean =>
-      touches(label, box, (east - lon) * shrink * dpPerDegree, (lat - north) * dpPerDegree);
-    const onRoute = route.some((point) => covers(ROUTE_LINE, point[0], point[1]));
-    return badges
-      .filter((badge) => covers(BADGE, badge.lon, badge.lat))
-      .reduce((sum, badge) => sum + harmOf(badge), onRoute ? HARMS.route : 0);
+    const dpFrom = (at: Located): [x: number, y: number] => [
+      (at[0] - lon) * shrink * dpPerDegree,
+      (lat - at[1]) * dpPerDegree,
+    ];
+    const routeDp = route
+      .map(dpFrom)
+      .filter((at) => Math.abs(at[0]) < LONGEST_DP && Math.abs(at[1]) < TALLEST_DP);
+    labels.forEach((label, side) => {
+      if (routeDp.some((at) => touches(label, ROUTE_LINE, at[0], at[1])))
+        harms[side]! += HARMS.route;
+      for (const badge of badges) {
+        if (touches(label, BADGE, ...dpFrom([badge.lon, badge.lat]))) harms[side]! += harmOf(badge);
+      }
+    });
   }
-
-  const harms = LABEL_ANCHORS.map((anchor) => {
-    const label = labelBox([name, 'c. 0,000 m'], anchor, TEXT_DP, OFFSET_EM);
-    return NEAR_ZOOMS.reduce((sum, zoom) => sum + harmAt(label, zoom), 0);
-  });
   return LABEL_ANCHORS[harms.indexOf(Math.min(...harms))]!;
 }

@@ -100,7 +100,8 @@ export function fadedAtSeams(contours: Contour[], grid: HeightGrid, seams: Seam[
     for (let i = 2; i < path.length; i += 2) {
       const next = strengthAt(i);
       if (next === strength && i < path.length - 2) continue;
-      const stretch = { metres, path: path.slice(start, i + 2) };
+      const isWhole = start === 0 && i === path.length - 2;
+      const stretch = isWhole ? contour : { metres, path: path.slice(start, i + 2) };
       if (strength > 0) stretches.push(strength < 1 ? { ...stretch, strength } : stretch);
       start = i;
       strength = next;

@@ -115,4 +115,8 @@ export function signedArea(ring: Path): number {
   return twice / 2;
 }
 
-export const reversed = (path: Path): Path => path.map((_, i) => path[(path.length - 1 - i) ^ 1]!);
+export function reversed(path: Path): Path {
+  const backward: Path = [];
+  for (let i = path.length - 2; i >= 0; i -= 2) backward.push(path[i]!, path[i + 1]!);
+  return backward;
+}

@@ -25,6 +25,8 @@ const VIEW_ZOOMS = new Map([
 const WORLD_DP = 512;
 /** What a framed view leaves beside the outermost stops. */
 const SIDE_ROOM_DP = 48;
+/** Names whose points are this far apart, north to south, never meet. */
+const OUT_OF_REACH_DP = 150;
 const ROUTE_SAMPLE_DP = 3;
 /** Each is small beside the cost of a lost name, which is at least 1. */
 const COSTS = { routeSample: 0.008, laterAnchor: 0.004, secondLine: 0.03 };
@@ -116,12 +118,19 @@ function arrange(
   const meet = (a: Placed, b: Placed, dp: number): boolean =>
     touches(a.box, b.box, (b.x - a.x) * dp, (b.y - a.y) * dp);
   /** The share of the views in which two things collide. */
-  const clash = (a: Placed, b: Placed): number =>
-    worlds.reduce((sum, dp) => sum + Number(meet(a, b, dp)), 0) / worlds.length;
+  function clash(a: Placed, b: Placed): number {
+    if (Math.abs(a.y - b.y) * worldDp > OUT_OF_REACH_DP) return 0;
+    let views = 0;
+    for (const dp of worlds) if (meet(a, b, dp)) views++;
+    return views / worlds.length;
+  }
 
   const marks = stops.map((stop) => markOf(stop, STOP_SIZES, zoom));
   const taken = [...marks, ...passes.flatMap((pass) => passRoom(pass, zoom))];
   const samples = routeSamples(routes, worldDp);
+  const samplesNear = marks.map((mark) =>
+    samples.filter(({ y }) => Math.abs(y - mark.y) * worldDp < OUT_OF_REACH_DP),
+  );
   const west = Math.min(...marks.map(({ x }) => x)) * worldDp - SIDE_ROOM_DP;
   const east = Math.max(...marks.map(({ x }) => x)) * worldDp + SIDE_ROOM_DP;
   const ranks = stops.map(({ properties }) => properties.rank);
@@ -133,7 +142,8 @@ function arrange(
     const hidden = isCutOff ? 1 : Math.max(...taken.map((other) => clash(option, other)));
     return (
       hidden * worths[stop]! +
-      samples.filter((sample) => meet(option, sample, worldDp)).length * COSTS.routeSample +
+      samplesNear[stop]!.filter((sample) => meet(option, sample, worldDp)).length *
+        COSTS.routeSample +
       LABEL_ANCHORS.indexOf(anchor) * COSTS.laterAnchor +
       (lines.length - 1) * COSTS.secondLine
     );

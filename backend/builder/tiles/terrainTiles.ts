@@ -44,9 +44,15 @@ function filteredRows(grid: HeightGrid, tile: TileAddress): Uint8Array {
   );
   const step = heightStepAt(grid.zoom);
   const previousRow = new Uint16Array(SIZE);
-  for (let y = 0, at = 0; y < SIZE; y++) {
+  for (let y = 0, at = 0, previousStart = -1; y < SIZE; y++) {
     const rowStart = width * Math.max(0, Math.min(height - 1, tile.y * SIZE + y - grid.top));
     rows[at++] = PAETH_FILTER;
+    // A row that repeats the one above filters to zeros.
+    if (rowStart === previousStart) {
+      at += 3 * SIZE;
+      continue;
+    }
+    previousStart = rowStart;
     for (let x = 0, left = 0, corner = 0; x < SIZE; x++, at += 3) {
       const value = TERRARIUM_ZERO + Math.round(metres[rowStart + columns[x]!]! / step) * step;
       const above = previousRow[x]!;

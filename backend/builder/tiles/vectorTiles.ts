@@ -75,13 +75,14 @@ function cutLayer(
   const isDeepest = z === TILE_ZOOMS.max;
   const deepest = SKETCHED_LAYERS.includes(name) ? SKETCHED : SURVEYED;
   const { extent, tolerance } = isDeepest ? deepest : OVERVIEW;
+  const stray = tolerance / extent / 2 ** z;
   const cut = tileCutter(z, extent, [left, top, right, bottom]);
   const contents = tiles.map(() => new Map<unknown, TileFeature>());
 
   for (const source of features) {
     if (z < source.minZoom && !isDeepest) continue;
     const { kind } = source.shape;
-    const paths = source.shape.paths.map((path) => simplified(path, tolerance / extent / 2 ** z));
+    const paths = source.shape.paths.map((path) => simplified(path, stray));
     // Lines and areas with equal properties become one feature, which is smaller and draws faster.
     const key = kind === 'point' ? source : JSON.stringify(source.properties);
     cut({ kind, paths }, (x, y, pieces) => {

@@ -106,11 +106,12 @@ export async function readRelief(paths: string[], bounds: Extent): Promise<Relie
     const blendRings = Math.ceil((BLEND_CELLS * coarsestStep) / mosaic.latStep);
     if (index > 0) bendToMeet(mosaic, layer.heights, blendRings);
     const metres = metresOf(files[0]!.latStep);
-    layer.heights.forEach((height, cell) => {
-      if (Number.isNaN(height)) return;
-      mosaic.heights[cell] = height;
+    const { heights } = layer;
+    for (let cell = 0; cell < heights.length; cell++) {
+      if (Number.isNaN(heights[cell])) continue;
+      mosaic.heights[cell] = heights[cell]!;
       cellMetres[cell] = metres;
-    });
+    }
   });
 
   growIntoVoids(mosaic.heights, mosaic.columns, LONGEST_GUESS_M / metresOf(0));
