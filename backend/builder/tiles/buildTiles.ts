@@ -3,6 +3,7 @@ import type { PackTiles } from '../packFile';
 import { readRegion } from '../region';
 import type { MapSources, OsmData } from '../sources/model';
 import { traceContours } from './contours';
+import { markedWhereDoubtful } from './doubtfulGround';
 import { groundFeatures } from './groundFeatures';
 import { sampleRelief } from './heightGrid';
 import { namedFeatures } from './namedFeatures';
@@ -26,10 +27,13 @@ export async function buildTiles(
   const seams = grid ? seamsOf(grid) : [];
   // Started first, so that it is compressed in the background while the vector tiles are cut.
   const terrain = terrainArchive(grid && softenedAtSeams(grid, seams), bounds);
+  const contours = grid
+    ? markedWhereDoubtful(fadedAtSeams(traceContours(grid), grid, seams), grid, content.routes)
+    : [];
   const summits = readRegion().points.filter(({ kind }) => kind === 'summit');
   const route = trailFeatures(content.routes, osm.lines);
   const features = {
-    ...groundFeatures(osm, grid ? fadedAtSeams(traceContours(grid), grid, seams) : []),
+    ...groundFeatures(osm, contours),
     ...namedFeatures(content, osm, summits),
     route,
     poi: withStopNamesArranged(

@@ -7,6 +7,8 @@ export interface Contour {
   path: Path;
   /** Below 1 where the line fades out towards coarser terrain. */
   strength?: number;
+  /** The terrain here is known to be far out. */
+  isDoubtful?: true;
 }
 
 /** A file's heights err by roughly a quarter of its cell, so closer lines would be fiction. */

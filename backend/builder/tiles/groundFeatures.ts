@@ -100,12 +100,17 @@ function buildingOf({ tags, polygons }: OsmArea): MapFeature<'building'>[] {
   }));
 }
 
-function contourOf({ metres, path, strength }: Contour): MapFeature<'contour'> {
+function contourOf({ metres, path, strength, isDoubtful }: Contour): MapFeature<'contour'> {
   const step = stepOfLevel(metres);
   return {
     minZoom: CONTOUR_ZOOMS[step],
     shape: { kind: 'line', paths: [path] },
-    properties: { step, strength, ...(step >= 200 && contourLabels(metres)) },
+    properties: {
+      step,
+      strength,
+      isDoubtful,
+      ...(step >= 200 && !isDoubtful && contourLabels(metres)),
+    },
   };
 }
 

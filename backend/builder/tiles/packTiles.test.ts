@@ -34,6 +34,13 @@ describeWithShared('the real tiles', () => {
     expect([await finestAt(83.93, 28.79), await finestAt(84.24, 28.55)]).toEqual([50, 200]);
   });
 
+  test('doubt the contours of the false dam above Deurali, and leave them unlabelled', async () => {
+    const contours = await drawn('contour', 12, [83.904, 28.51, 83.905, 28.511]);
+    const doubtful = contours.filter(({ isDoubtful }) => isDoubtful);
+    expect(doubtful.map(({ step }) => step)).toContain(200);
+    expect(doubtful.filter(({ m, ft }) => m || ft)).toEqual([]);
+  });
+
   test('name the eight-thousanders from afar', async () => {
     expect((await drawn('peak', 7)).map(({ name }) => name)).toEqual(
       expect.arrayContaining(['Annapurna I', 'Dhaulagiri', 'Manaslu']),

@@ -2,6 +2,7 @@
 import type { ContourStep } from '@core/map/tileSchema';
 import { contourStepFor, stepOfLevel, type Contour } from './contours';
 import { metresPerPixel, pixelAt, type HeightGrid, type SurveyedGrid } from './heightGrid';
+import { stretchesOf } from './shapes';
 
 /** How far into the fine terrain a seam is felt. */
 const BAND_M = 4000;
@@ -89,23 +90,12 @@ export function fadedAtSeams(contours: Contour[], grid: HeightGrid, seams: Seam[
     const seam = seams.find(({ coarseCellM }) => contourStepFor(coarseCellM) > step);
     if (!seam) return contour;
     const [from, to] = FADES[step]!;
-    const strengthAt = (i: number): number => {
-      const left = (to - seam.nearness[pixelAt(grid, path[i]!, path[i + 1]!)]!) / (to - from);
+    const stretches = stretchesOf(path, (x, y) => {
+      const left = (to - seam.nearness[pixelAt(grid, x, y)]!) / (to - from);
       return Math.max(0, Math.min(1, Math.round(left * STRENGTH_STEPS) / STRENGTH_STEPS));
-    };
-
-    const stretches: Contour[] = [];
-    let start = 0;
-    let strength = strengthAt(0);
-    for (let i = 2; i < path.length; i += 2) {
-      const next = strengthAt(i);
-      if (next === strength && i < path.length - 2) continue;
-      const isWhole = start === 0 && i === path.length - 2;
-      const stretch = isWhole ? contour : { metres, path: path.slice(start, i + 2) };
-      if (strength > 0) stretches.push(strength < 1 ? { ...stretch, strength } : stretch);
-      start = i;
-      strength = next;
-    }
-    return stretches;
+    });
+    return stretches
+      .filter(({ value }) => value > 0)
+      .map(({ path, value }) => (value < 1 ? { metres, path, strength: value } : { metres, path }));
   });
 }

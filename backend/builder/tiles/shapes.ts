@@ -106,6 +106,25 @@ export function clipped(
   return [...pieces, piece];
 }
 
+/** Cuts a line wherever `valueAt` changes. Neighbouring stretches share a point. */
+export function stretchesOf(
+  path: Path,
+  valueAt: (x: number, y: number) => number,
+): { path: Path; value: number }[] {
+  const stretches: { path: Path; value: number }[] = [];
+  let start = 0;
+  let value = valueAt(path[0]!, path[1]!);
+  for (let i = 2; i < path.length - 2; i += 2) {
+    const next = valueAt(path[i]!, path[i + 1]!);
+    if (next === value) continue;
+    stretches.push({ path: path.slice(start, i + 2), value });
+    start = i;
+    value = next;
+  }
+  stretches.push({ path: start === 0 ? path : path.slice(start), value });
+  return stretches;
+}
+
 /** Positive for a ring that runs clockwise on the screen. */
 export function signedArea(ring: Path): number {
   let twice = 0;

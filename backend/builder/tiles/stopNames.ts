@@ -29,7 +29,7 @@ const SIDE_ROOM_DP = 48;
 const OUT_OF_REACH_DP = 150;
 const ROUTE_SAMPLE_DP = 3;
 /** Each is small beside the cost of a lost name, which is at least 1. */
-const COSTS = { routeSample: 0.008, laterAnchor: 0.004, secondLine: 0.03 };
+const COSTS = { routeSample: 0.008, laterAnchor: 0.004, secondLine: 0.035, widthDp: 0.001 };
 
 interface Placed {
   /** In Mercator. */
@@ -145,6 +145,7 @@ function arrange(
       samplesNear[stop]!.filter((sample) => meet(option, sample, worldDp)).length *
         COSTS.routeSample +
       LABEL_ANCHORS.indexOf(anchor) * COSTS.laterAnchor +
+      (box[2] - box[0]) * COSTS.widthDp +
       (lines.length - 1) * COSTS.secondLine
     );
   }

@@ -32,7 +32,7 @@ interface Ranked {
 export interface TileLayers {
   cover: { kind: CoverKind };
   /** A line that fades out towards coarser terrain has a `strength`, between 0 and 1. */
-  contour: { step: ContourStep; strength?: number } & HeightLabels;
+  contour: { step: ContourStep; strength?: number; isDoubtful?: true } & HeightLabels;
   waterway: { kind: 'river' | 'stream'; name?: string; isSeasonal?: true };
   way: { kind: WayKind; isBridge?: true };
   building: Record<string, never>;

@@ -9,6 +9,7 @@ import { MAP_FONTS } from '../lettering';
 import { BADGE_COLORS, mapPalette } from '../palette';
 import { byZoom, fromPack, iconSize, inked, isOneOf, NAME, type MapLook } from './parts';
 
+const WHITE = '#FFFFFF';
 const DOT_ZOOM = 12;
 const NAME_ZOOM = 15;
 
@@ -86,17 +87,20 @@ export function badgeDotLayer(group: BadgeGroup): CircleLayerSpecification {
     paint: {
       'circle-color': [
         'match',
-        ['get', 'type'],
+        ['get', 'symbol'],
         'teahouse',
         teahouse,
         'health',
         health,
-        'water',
+        ['tap', 'spring'],
         water,
+        'stream',
+        WHITE,
         office,
       ],
       'circle-radius': byZoom([DOT_ZOOM, 2], [NAME_ZOOM, 4]),
-      'circle-stroke-color': '#FFFFFF',
+      // An open stream is hollow, as its badge is.
+      'circle-stroke-color': ['match', ['get', 'symbol'], 'stream', water, WHITE],
       'circle-stroke-width': 1,
       'circle-stroke-opacity': 0.75,
     },

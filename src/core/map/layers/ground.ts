@@ -66,12 +66,24 @@ const faded = (opacity: number): Expression => ['*', opacity, ['coalesce', ['get
 
 export function contourLayers(palette: MapPalette): LayerSpecification[] {
   const contours = { type: 'line', ...fromPack('contour') } as const;
+  const isTrusted: Expression = ['!', ['has', 'isDoubtful']];
   return [
+    {
+      id: 'contour-doubtful',
+      ...contours,
+      filter: ['has', 'isDoubtful'],
+      paint: {
+        'line-color': palette.contour,
+        'line-width': byZoom([11, 0.55], [15, 1]),
+        'line-opacity': 0.5,
+        'line-dasharray': [4, 4],
+      },
+    },
     {
       id: 'contour-fine',
       ...contours,
       minzoom: 12,
-      filter: ['<', ['get', 'step'], 200],
+      filter: ['all', isTrusted, ['<', ['get', 'step'], 200]],
       paint: {
         'line-color': palette.contour,
         'line-width': byZoom([12, 0.5], [15, 0.8]),
@@ -84,7 +96,7 @@ export function contourLayers(palette: MapPalette): LayerSpecification[] {
     {
       id: 'contour-index',
       ...contours,
-      filter: ['>=', ['get', 'step'], 200],
+      filter: ['all', isTrusted, ['>=', ['get', 'step'], 200]],
       layout: { 'line-join': 'round' },
       paint: {
         'line-color': palette.contour,

@@ -85,9 +85,10 @@ export function peakLayer(look: MapLook): LayerSpecification {
       ],
       'text-font': [MAP_FONTS.italic],
       'text-size': byZoom([7, 10], [13, 13]),
-      'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
+      'text-variable-anchor': ['top', 'bottom', 'left', 'right', 'bottom-right', 'top-right'],
       'text-radial-offset': 0.6,
       'text-line-height': 1.1,
+      'text-padding': byZoom([8, 0], [9, 2]),
     },
     paint: inked(palette.peakText, palette),
   };

@@ -25,6 +25,7 @@ const LINES = {
   ],
   gpx: [['track', 4]],
   contour: [['contour', 1.5]],
+  doubtfulContour: [['contour', 1, '4 4']],
   footpath: [['path', 2, '6 3']],
   road: [
     ['roadEdge', 6],
@@ -73,12 +74,13 @@ const ENTRIES: [KeySymbolName, string][] = [
   ['stream', 'Stream, treat first'],
   ['health', 'Health post'],
   ['helipad', 'Helipad'],
+  ['doubtfulContour', 'Unreliable contour'],
 ];
 
 /** In feet the contours' labels are rounded, and rise by uneven steps. */
 const CONTOUR_WORDS: Record<HeightUnit, string> = {
-  m: 'Heavy contour, every 200 m',
-  ft: 'Heavy contour, about every 650 ft',
+  m: '200 m contour',
+  ft: 'c. 650 ft contour',
 };
 
 export function MapKey(): ReactElement {
