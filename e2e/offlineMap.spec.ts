@@ -16,7 +16,7 @@ import {
 
 const THORONG_LA = [83.9388, 28.7935] as const;
 const CHHOMRONG = [83.8185, 28.4195] as const;
-const ABOVE_DEURALI = [83.9, 28.51] as const;
+const ABOVE_MANANG = [84, 28.7] as const;
 
 function watchFailures(page: Page) {
   const failed: string[] = [];
@@ -179,7 +179,7 @@ test.describe('the lettering of the real pack', () => {
           ).length;
       }, route);
     };
-    await lookAt(page, ...ABOVE_DEURALI, 13);
+    await lookAt(page, ...ABOVE_MANANG, 12.3);
     expect(await renderedFeatures(page, { layer: 'contour-label' })).not.toEqual([]);
     expect(await routePointsUnderLabels()).toBe(0);
     await hideSymbols(page, /^trail-room$/);
