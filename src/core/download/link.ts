@@ -11,6 +11,7 @@ export class LinkGauge {
   private delayMs = 0;
   private totalBytes = 0;
   private samples: { atMs: number; totalBytes: number }[] = [];
+  private speedBefore = 0;
   private runBytes = 0;
   private typicalRunBytes = RANGE_BYTES.first * RANGES_PER_RUN;
 
@@ -23,7 +24,7 @@ export class LinkGauge {
   }
 
   get rangeBytes(): number {
-    const bySpeed = (this.bytesPerSecond ?? 0) * RANGE_SECONDS;
+    const bySpeed = Math.max(this.bytesPerSecond ?? 0, this.speedBefore) * RANGE_SECONDS;
     const byRun = Math.max(this.runBytes, this.typicalRunBytes) / RANGES_PER_RUN;
     const wanted = Math.min(Math.max(bySpeed, RANGE_BYTES.first), byRun, RANGE_BYTES.most);
     return Math.max(RANGE_BYTES.least, Math.floor(wanted));
@@ -36,6 +37,7 @@ export class LinkGauge {
 
   /** After a wait, which says nothing about speed. New connections will add their handshakes. */
   restart(): void {
+    this.speedBefore = this.bytesPerSecond ?? 0;
     this.delayMs = 0;
     this.samples = [];
   }
