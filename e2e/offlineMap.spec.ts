@@ -130,9 +130,7 @@ test.describe('the lettering of the real pack', () => {
         }
       }
       expect(passes.filter((name) => !named.has(name))).toEqual([]);
-      const count = stops.filter((name) => named.has(name)).length;
-      console.log(`Zoom ${(zoom + steps).toFixed(2)}: ${count} of ${stops.length} stops named`);
-      return count;
+      return stops.filter((name) => named.has(name)).length;
     }
 
     const fromAfar = await stopsNamed(0);

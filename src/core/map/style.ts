@@ -1,7 +1,4 @@
-import type {
-  GeoJSONSourceSpecification,
-  StyleSpecification,
-} from '@maplibre/maplibre-gl-style-spec';
+import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { Extent } from '../geo/coordinates';
 import {
   contourLayers,
@@ -12,6 +9,7 @@ import {
   tintLayer,
   waterLayers,
 } from './layers/ground';
+import { MARGIN_SOURCE, marginAround, marginLayers } from './layers/margin';
 import { PACK_SOURCE, type MapLook } from './layers/parts';
 import { wayLayers } from './layers/ways';
 import { mapPalette } from './palette';
@@ -20,8 +18,6 @@ import { TERRAIN_ENCODING, TERRAIN_TILE_PIXELS, TILE_ZOOMS } from './tileSchema'
 /** The zooms that the style is drawn for. */
 export const MAP_ZOOMS = { min: TILE_ZOOMS.min + 0.5, max: 17 } as const;
 
-const MARGIN_DEGREES = 5;
-
 interface BaseStyleOptions extends MapLook {
   bounds: Extent;
   /** `pmtiles://` addresses of the pack's two archives. */
@@ -29,22 +25,6 @@ interface BaseStyleOptions extends MapLook {
   terrainUrl: string;
   /** With `{fontstack}` and `{range}` in it. */
   glyphsUrl: string;
-}
-
-/** Tiles reach past the region with nothing true in them, so blank paper covers that. */
-function marginAround([west, south, east, north]: Extent): GeoJSONSourceSpecification {
-  const ring = (by: number): number[][] => [
-    [west - by, south - by],
-    [east + by, south - by],
-    [east + by, north + by],
-    [west - by, north + by],
-    [west - by, south - by],
-  ];
-  const coordinates = [ring(MARGIN_DEGREES), ring(0).reverse()];
-  return {
-    type: 'geojson',
-    data: { type: 'Feature', properties: {}, geometry: { type: 'Polygon', coordinates } },
-  };
 }
 
 /** The sources, and every layer beneath those of `overlayLayers`. */
@@ -61,7 +41,7 @@ export function baseStyle(options: BaseStyleOptions): StyleSpecification {
         encoding: TERRAIN_ENCODING,
         tileSize: TERRAIN_TILE_PIXELS,
       },
-      margin: marginAround(options.bounds),
+      [MARGIN_SOURCE]: marginAround(options.bounds),
     },
     layers: [
       { id: 'paper', type: 'background', paint: { 'background-color': palette.paper } },
@@ -72,8 +52,7 @@ export function baseStyle(options: BaseStyleOptions): StyleSpecification {
       ...waterLayers(palette),
       ...wayLayers(palette),
       ...lineLabelLayers(palette, options.unit),
-      { id: 'margin', type: 'fill', source: 'margin', paint: { 'fill-color': palette.paper } },
-      { id: 'neatline', type: 'line', source: 'margin', paint: { 'line-color': palette.neatline } },
+      ...marginLayers(palette),
     ],
   };
 }

@@ -26,7 +26,10 @@ function routesExtent(): Extent | null {
   return points?.length ? extentOf(points) : null;
 }
 
-/** A new pack, theme, unit or text size needs a new style, and so a new canvas, which opens where the old was. */
+/**
+ * A new pack, theme, unit or text size needs a new style, and so a new canvas, which opens where
+ * the old was.
+ */
 export function useCanvasSetup(
   { archives, region: { bounds } }: InstalledPack,
   window: MapWindow,
