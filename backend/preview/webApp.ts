@@ -6,7 +6,15 @@ import { Refusal } from '../refusal';
 import { buildIfStale, filesUnder, fingerprint } from './staleness';
 
 const inProject = (...parts: string[]): string => join(PROJECT_ROOT, ...parts);
-const INPUTS = ['app', 'src', 'assets', 'public', 'app.config.ts', 'metro.config.js', 'package-lock.json'];
+const INPUTS = [
+  'app',
+  'src',
+  'assets',
+  'public',
+  'app.config.ts',
+  'metro.config.js',
+  'package-lock.json',
+];
 
 /** Runs Expo's command line with no network use and no telemetry. */
 export function runExpo(...args: string[]): void {
