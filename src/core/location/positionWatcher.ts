@@ -104,7 +104,7 @@ export function watchPositionState(
   function tick(): void {
     publish();
     const isFound = current().status === 'found';
-    // iOS pauses the watch of someone who stands still, and only a new one wakes it.
+    // iOS may pause the watch of someone who stands still, and a new one wakes it.
     if (wasFound && !isFound) dropWatch();
     wasFound = isFound;
     if (isChecking || (endWatch && isFound)) return;
