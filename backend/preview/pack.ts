@@ -2,15 +2,7 @@ import { join } from 'node:path';
 import { PROJECT_ROOT, REGION_DIR } from '../paths';
 import { buildIfStale } from './staleness';
 
-const BUILDER_CODE = [
-  'backend/builder',
-  'src/core/geo',
-  'src/core/gpx',
-  'src/core/map',
-  'src/core/pack',
-  'src/core/routes',
-  'package.json',
-];
+const BUILDER_CODE = ['backend/builder', 'src/core', 'package.json'];
 
 /** `sourcesDir` is null for the sample pack. */
 export function buildPackIfStale(outDir: string, sourcesDir: string | null): Promise<void> {

@@ -1,16 +1,14 @@
 import type { Located } from '@core/geo/coordinates';
 import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '@core/geo/distance';
-import { LABEL_ANCHORS } from '@core/map/labelSizes';
+import { LABEL_ANCHORS, NEAR_OFFSET_EM, NEAR_ZOOM } from '@core/map/labelSizes';
+import { MAP_ZOOMS } from '@core/map/style';
 import type { LabelAnchor } from '@core/map/tileSchema';
 import type { Poi } from '@core/pack/poi';
 import { metresPerDp } from '@core/mapView/camera';
 import type { FindNear } from '../pois/nearby';
 import { labelBox, squareBox, touches } from './labelBox';
 
-/** The zooms at which a village's name keeps to one side. */
-const NEAR_ZOOMS = [12, 13, 14, 15, 16, 17];
 const TEXT_DP = 15;
-const OFFSET_EM = 1.1;
 const BADGE = squareBox(20);
 const ROUTE_LINE = squareBox(4);
 const REACH_M = 1500;
@@ -34,11 +32,11 @@ export function clearestAnchor(
   const badges = nearBadge([lon, lat], REACH_M).map(({ item }) => item);
   const shrink = Math.cos(lat * RADIANS_PER_DEGREE);
   const labels = LABEL_ANCHORS.map((anchor) =>
-    labelBox([name, 'c. 0,000 m'], anchor, TEXT_DP, OFFSET_EM),
+    labelBox([name, 'c. 0,000 m'], anchor, TEXT_DP, NEAR_OFFSET_EM),
   );
   const harms = labels.map(() => 0);
 
-  for (const zoom of NEAR_ZOOMS) {
+  for (let zoom = NEAR_ZOOM; zoom <= MAP_ZOOMS.max; zoom++) {
     const dpPerDegree = METRES_PER_DEGREE / metresPerDp(lat, zoom);
     const dpFrom = (at: Located): [x: number, y: number] => [
       (at[0] - lon) * shrink * dpPerDegree,

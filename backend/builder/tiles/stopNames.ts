@@ -9,6 +9,7 @@ import {
   type ZoomStops,
 } from '@core/map/labelSizes';
 import type { LabelAnchor, TileLayers } from '@core/map/tileSchema';
+import { WORLD_DP } from '@core/mapView/camera';
 import type { MapFeature } from './features';
 import { labelBox, squareBox, touches, widthEm, type Box } from './labelBox';
 import { cheapestChoices } from './cheapestChoices';
@@ -22,7 +23,6 @@ const VIEW_ZOOMS = new Map([
   [8, [8.03, 8.5, 8.9, 8.9]],
   [9, [9, 9.5, 9.9]],
 ]);
-const WORLD_DP = 512;
 /** What a framed view leaves beside the outermost stops. */
 const SIDE_ROOM_DP = 48;
 /** Names whose points are this far apart, north to south, never meet. */

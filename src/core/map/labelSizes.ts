@@ -14,6 +14,10 @@ export interface LabelSizes {
 
 export const LINE_HEIGHT_EM = 1.05;
 
+/** From here a village's name keeps to the side that the builder found clear. */
+export const NEAR_ZOOM = 12;
+export const NEAR_OFFSET_EM = 1.1;
+
 export const STOP_SIZES: LabelSizes = {
   textDp: [
     [8, 9.5],

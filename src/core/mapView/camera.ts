@@ -22,7 +22,8 @@ export interface MapWindow {
 
 const VALLEY_ZOOM = 12;
 const WALKING_ZOOM = 14;
-const WORLD_DP = 512;
+/** The width of the world at zoom 0. */
+export const WORLD_DP = 512;
 const MARGIN_DP = 28;
 /** Wider, to leave room for the names of the outermost villages. */
 const SIDE_MARGIN_DP = 52;

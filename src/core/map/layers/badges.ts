@@ -21,7 +21,10 @@ const GROUPS = {
 } as const;
 type BadgeGroup = keyof typeof GROUPS;
 
-const isIn = (group: BadgeGroup): Expression => isOneOf('symbol', ...GROUPS[group].symbols);
+const placesIn = (group: BadgeGroup): ReturnType<typeof fromPack> & { filter: Expression } => ({
+  ...fromPack('poi'),
+  filter: isOneOf('symbol', ...GROUPS[group].symbols),
+});
 
 export function badgeLayer(id: BadgeGroup): SymbolLayerSpecification {
   // A station lies in the middle of its village, and must not push the village off the map.
@@ -29,8 +32,7 @@ export function badgeLayer(id: BadgeGroup): SymbolLayerSpecification {
   return {
     id,
     type: 'symbol',
-    ...fromPack('poi'),
-    filter: isIn(id),
+    ...placesIn(id),
     layout: {
       'symbol-sort-key': ['get', 'rank'],
       'icon-image': ['get', 'symbol'],
@@ -58,8 +60,7 @@ export function badgeNameLayer(group: BadgeGroup, look: MapLook): SymbolLayerSpe
   return {
     id: `${group}-name`,
     type: 'symbol',
-    ...fromPack('poi'),
-    filter: isIn(group),
+    ...placesIn(group),
     minzoom: NAME_ZOOM,
     layout: {
       'text-field': NAME,
@@ -81,8 +82,7 @@ export function badgeDotLayer(group: BadgeGroup): CircleLayerSpecification {
   return {
     id: `${group}-dot`,
     type: 'circle',
-    ...fromPack('poi'),
-    filter: isIn(group),
+    ...placesIn(group),
     minzoom: DOT_ZOOM,
     paint: {
       'circle-color': [

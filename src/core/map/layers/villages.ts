@@ -3,7 +3,13 @@ import type {
   ExpressionSpecification as Expression,
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
-import { LABEL_ANCHORS, LINE_HEIGHT_EM, STOP_SIZES } from '../labelSizes';
+import {
+  LABEL_ANCHORS,
+  LINE_HEIGHT_EM,
+  NEAR_OFFSET_EM,
+  NEAR_ZOOM,
+  STOP_SIZES,
+} from '../labelSizes';
 import { MAP_FONTS } from '../lettering';
 import { mapPalette } from '../palette';
 import {
@@ -22,8 +28,6 @@ type Layout = NonNullable<SymbolLayerSpecification['layout']>;
 
 /** From here the stops lie far enough apart for the builder's arrangement of their names. */
 const ARRANGED_ZOOM = 7.7;
-/** From here a village's name keeps to the side that the builder found clear. */
-const NEAR_ZOOM = 12;
 
 const IS_STOP: Expression = ['has', 'isMajor'];
 const IS_NO_STOP: Expression = ['!', IS_STOP];
@@ -80,7 +84,7 @@ export function stopNameLayers(look: MapLook): SymbolLayerSpecification[] {
   const near = villages('stop', IS_STOP, {
     ...lettering,
     'text-anchor': ['get', 'anchor'],
-    'text-radial-offset': 1.1,
+    'text-radial-offset': NEAR_OFFSET_EM,
   });
   // The builder's arrangement holds only for lettering of the usual size.
   const isEnlarged = (look.textScale ?? 1) > 1;
