@@ -3,8 +3,9 @@ import type { Point } from 'geojson';
 import { openPack, REAL_PACK_DIR } from '../test/packs';
 import { hasShared } from '../test/shared';
 import { expect, test } from './support/fixtures';
-import { cameraOf, lookAt, mapIdle, renderedFeatures } from './support/map';
+import { cameraOf, lookAt, mapIdle, renderedFeatures, tapMap } from './support/map';
 import { downloadPack, enlargeText } from './support/steps';
+import { placeSheet } from './support/trail';
 
 const THORONG_LA = [83.9388, 28.7935] as const;
 const CHHOMRONG = [83.8185, 28.4195] as const;
@@ -113,7 +114,7 @@ test.describe('the lettering of the real pack', () => {
   });
 });
 
-test('the lettering follows the text size', async ({ page }) => {
+test('the lettering follows the text size, and places can still be tapped', async ({ page }) => {
   const nameSize = async () => {
     await lookAt(page, ...THORONG_LA, 13);
     return page.evaluate(() => {
@@ -126,4 +127,6 @@ test('the lettering follows the text size', async ({ page }) => {
   await enlargeText(page, 1.25);
   await page.reload();
   expect((await nameSize()) / usual).toBeCloseTo(1.25);
+  await tapMap(page, ...THORONG_LA);
+  await expect(placeSheet(page)).toContainText('Thorong La');
 });

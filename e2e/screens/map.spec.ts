@@ -2,7 +2,15 @@ import { expect } from '../support/fixtures';
 import { mapIdle, setFix } from '../support/map';
 import { button, downloadPack, shown } from '../support/steps';
 import { test } from '../support/tour';
-import { courseFor, follow, placeSheet, shortOfStop, stageCard } from '../support/trail';
+import {
+  courseFor,
+  follow,
+  packContent,
+  placeSheet,
+  shortOfStop,
+  stageCard,
+  tapPlace,
+} from '../support/trail';
 
 test('the map, its notes and its cards', async ({ page, inspect }) => {
   const inspectMap = (name: string) => mapIdle(page).then(() => inspect(name));
@@ -13,6 +21,12 @@ test('the map, its notes and its cards', async ({ page, inspect }) => {
   await inspectMap('map-location-off');
   await button(page, 'Layers').click();
   await inspectMap('map-layers');
+  await button(page, 'Close').click();
+  await tapPlace(
+    page,
+    packContent().pois.find(({ name }) => name === 'Manang')!,
+  );
+  await inspectMap('map-tapped');
   await button(page, 'Close').click();
 
   await setFix(page, { lon: 85.32, lat: 27.71, altitude: 1320 });

@@ -92,6 +92,10 @@ describe.each([
 ])('the style for %j', (look) => {
   const style = styleOf(look);
 
+  test('has every layer that a tap asks for', () => {
+    expect(style.layers.map(({ id }) => id)).toEqual(expect.arrayContaining(TAPPABLE_LAYER_IDS));
+  });
+
   test('passes the validator and holds no web address', () => {
     expect(validateStyleMin(style)).toEqual([]);
     expect(JSON.stringify(style)).not.toMatch(/https?:/);

@@ -70,6 +70,9 @@ export function stopNameLayers(look: MapLook): SymbolLayerSpecification[] {
     'text-variable-anchor': LABEL_ANCHORS,
     'text-radial-offset': offset,
   };
+  // The arrangement holds only for lettering of the usual size. Its layers stay in the style all the
+  // same, since a tap asks for them by name.
+  const arrangedFrom = (look.textScale ?? 1) > 1 ? NEAR_ZOOM : ARRANGED_ZOOM;
   const isArranged: Expression = ['has', 'farAnchor'];
   const arranged = [
     villages('stop-unarranged', ['all', IS_STOP, ['!', isArranged]], onAnySide),
@@ -80,21 +83,15 @@ export function stopNameLayers(look: MapLook): SymbolLayerSpecification[] {
       'text-anchor': ['get', 'farAnchor'],
       'text-radial-offset': offset,
     }),
-  ].map((layer) => ({ ...layer, minzoom: ARRANGED_ZOOM, maxzoom: NEAR_ZOOM, paint }));
+  ].map((layer) => ({ ...layer, minzoom: arrangedFrom, maxzoom: NEAR_ZOOM, paint }));
   const near = villages('stop', IS_STOP, {
     ...lettering,
     'text-anchor': ['get', 'anchor'],
     'text-radial-offset': NEAR_OFFSET_EM,
   });
-  // The builder's arrangement holds only for lettering of the usual size.
-  const isEnlarged = (look.textScale ?? 1) > 1;
   return [
-    {
-      ...villages('stop-far', IS_STOP, onAnySide),
-      maxzoom: isEnlarged ? NEAR_ZOOM : ARRANGED_ZOOM,
-      paint,
-    },
-    ...(isEnlarged ? [] : arranged),
+    { ...villages('stop-far', IS_STOP, onAnySide), maxzoom: arrangedFrom, paint },
+    ...arranged,
     { ...near, minzoom: NEAR_ZOOM, paint },
   ];
 }
