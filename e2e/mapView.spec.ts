@@ -106,3 +106,22 @@ test('a map that cannot be drawn says so, and can be tried again', async ({ page
   await button(page, /Try again/).click();
   expect(await renderedFeatures(page, { layer: 'trail' })).not.toEqual([]);
 });
+
+test('a tap before the style has loaded is ignored', async ({ page }) => {
+  await page.addInitScript(() => {
+    // MapLibre loads its style in a frame, so this taps just ahead of the canvas's first.
+    const { requestAnimationFrame } = window;
+    window.requestAnimationFrame = (draw) =>
+      requestAnimationFrame((time) => {
+        const canvas = document.querySelector('.maplibregl-canvas');
+        if (canvas && !('wasTapEarly' in window)) {
+          Object.assign(window, { wasTapEarly: !window.trekMap });
+          canvas.dispatchEvent(new MouseEvent('click', { bubbles: true }));
+        }
+        draw(time);
+      });
+  });
+  await downloadPack(page);
+  await mapIdle(page);
+  expect(await page.evaluate('wasTapEarly')).toBe(true);
+});

@@ -1,6 +1,6 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 import type { FeatureCollection } from 'geojson';
-import type { GeoJSONSource, Map as GlMap } from 'maplibre-gl';
+import type { GeoJSONSource, Map as GlMap, MapMouseEvent } from 'maplibre-gl';
 import {
   useEffect,
   useEffectEvent,
@@ -20,6 +20,14 @@ const FILL = { position: 'absolute', inset: 0 } as const;
 
 function cameraOf(map: GlMap): MapCamera {
   return { center: map.getCenter().toArray(), zoom: map.getZoom(), bearing: map.getBearing() };
+}
+
+/** Only for a map whose style has loaded: asking for a layer that it lacks is an error. */
+function placesUnder({ target: map, point, lngLat }: MapMouseEvent): Promise<string[]> {
+  return tappedPlaces(
+    { point: [point.x, point.y], place: lngLat.toArray(), zoom: map.getZoom() },
+    (box) => map.queryRenderedFeatures(box, { layers: TAPPABLE_LAYER_IDS }),
+  );
 }
 
 function Shape(props: { map: GlMap; id: string; data: FeatureCollection }): null {
@@ -45,6 +53,7 @@ export function MapCanvas({ ref, shown, shapes, ...props }: CanvasProps): ReactE
     function listenTo(opened: GlMap): void {
       opened.once('style.load', () => {
         if (!isMounted) return;
+        opened.on('click', async (tap) => latest().onTap(await placesUnder(tap)));
         setMap(opened);
         latest().onPhase('loaded');
       });
@@ -52,13 +61,6 @@ export function MapCanvas({ ref, shown, shapes, ...props }: CanvasProps): ReactE
       opened.on('movestart', (event) => event.originalEvent && latest().onGesture());
       opened.on('move', () => latest().onMove(cameraOf(opened)));
       opened.on('moveend', () => latest().onSettle(cameraOf(opened)));
-      opened.on('click', async ({ point, lngLat }) => {
-        const poiIds = await tappedPlaces(
-          { point: [point.x, point.y], place: lngLat.toArray(), zoom: opened.getZoom() },
-          (box) => opened.queryRenderedFeatures(box, { layers: TAPPABLE_LAYER_IDS }),
-        );
-        latest().onTap(poiIds);
-      });
     }
     const opening = openGlMap(container.current!, setup, latest().shown);
     opening.then(listenTo, () => isMounted && latest().onPhase('failed'));
