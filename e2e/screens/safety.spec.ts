@@ -19,5 +19,8 @@ test('Safety and its cards', async ({ page, inspect }) => {
   await inspect('safety-contacts');
   await goOffline(page);
   await button(page, /^CIWEC Hospital, Kathmandu/).click();
+  const dialog = page.getByRole('dialog');
+  await expect(dialog.getByText('+977-1-4524111')).toBeInViewport({ ratio: 0.99 });
+  await expect(dialog.getByRole('button', { name: 'Copy' })).toBeInViewport({ ratio: 0.99 });
   await inspect('safety-no-signal');
 });

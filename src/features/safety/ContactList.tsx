@@ -22,7 +22,7 @@ interface HeldCall {
 }
 
 export function ContactList(): ReactElement {
-  const { colors } = useTrekTheme();
+  const { colors, isLargeText } = useTrekTheme();
   const largeText = useLargeText();
   const isOffline = useConnection((connection) => connection.kind === 'none');
   const [held, setHeld] = useState<HeldCall | null>(null);
@@ -52,16 +52,21 @@ export function ContactList(): ReactElement {
       {held && (
         <AskDialog
           title={held.contact.label}
-          message={OBSTACLES[held.obstacle]}
           confirmLabel="Try calling anyway"
           cancelLabel="Close"
           onConfirm={() => dial(held.contact)}
           onCancel={() => setHeld(null)}
         >
-          <Text selectable variant="headlineSmall" style={styles.number}>
+          <Text
+            selectable
+            variant={isLargeText ? 'titleMedium' : 'headlineSmall'}
+            style={styles.number}
+          >
             {held.contact.number}
           </Text>
           <CopyButton text={held.contact.number} />
+          {/* Last, or in large text it would push the number out of sight. */}
+          <Text variant={isLargeText ? 'bodyMedium' : 'bodyLarge'}>{OBSTACLES[held.obstacle]}</Text>
         </AskDialog>
       )}
     </>
