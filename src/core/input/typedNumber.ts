@@ -10,6 +10,8 @@ export type NumberProblem = 'empty' | 'notANumber' | 'unclearGroups';
 
 const MAX_LENGTH = 40;
 const DEVANAGARI_ZERO = 0x966;
+/** As Chinese, Japanese and Korean keyboards type. */
+const FULL_WIDTH = /[！-～]/g;
 const SHAPE = /^([-−+]?)\s*([\d,.'’\s]*)$/;
 /** No groups, groups of three (150,000), or Nepal's lakh groups (1,50,000). */
 const GROUPED = /^(\d*|[1-9]\d{0,2}(,\d{3})+|[1-9]\d?(,\d{2})+,\d{3})$/;
@@ -20,6 +22,7 @@ export function readTypedNumber(typed: string, unit: RegExp): TypedNumber | Numb
   if (text === '') return 'empty';
   if (text.length > MAX_LENGTH) return 'notANumber';
   const bare = text
+    .replace(FULL_WIDTH, (wide) => wide.normalize('NFKC'))
     .replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - DEVANAGARI_ZERO))
     .replace(unit, '')
     .trim();
