@@ -12,6 +12,11 @@ export function liesWithin([west, south, east, north]: Extent, lon: number, lat:
   return lon >= west && lon <= east && lat >= south && lat <= north;
 }
 
+/** Files mark a missing height with -32768, -9999 and the like, and do not always declare it. */
+export function isGroundHeight(metres: number): boolean {
+  return metres > -500 && metres < 9000;
+}
+
 export function extentOf(points: Iterable<Located>): Extent {
   const extent: Extent = [Infinity, Infinity, -Infinity, -Infinity];
   for (const point of points) {

@@ -34,6 +34,35 @@ test('a missing height is unknown, never zero', async () => {
   expect(imported.gainM).toBeNull();
 });
 
+describe('a placeholder for a missing reading', () => {
+  const withHeights = (...heights) =>
+    importText(track(heights.map((ele, step) => point(28 + step / 1000, 84, ele)).join('')));
+
+  test.each(['0', '0.0', '-32768', '-9999', '65535', '1e25', 'nan'])(
+    'a height of %s is as good as none',
+    async (none) => {
+      const imported = await withHeights(none, 3540, none, none, 3700, none);
+      expect(imported).toEqual(await withHeights('', 3540, '', '', 3700, ''));
+      expect(imported.gainM).toBe(160);
+      expect((await withHeights(none, none)).gainM).toBeNull();
+    },
+  );
+
+  test('sea level and the height of a flight count where the track leads to them', async () => {
+    expect((await withHeights(0, 0, 150, 0, -20, 0, 900)).gainM).toBe(1070);
+    expect((await withHeights(8900, 9050, 9200)).gainM).toBe(300);
+  });
+
+  test('a position of 0, 0 is left out, unless the track is there', async () => {
+    const noFix = point(0, 0, 0);
+    expect(await importText(track(noFix, noFix + CLIMB + noFix))).toEqual(
+      await importText(track(CLIMB)),
+    );
+    const atSea = await importText(track(noFix + point(0, 1) + point(0, 2)));
+    expect(atSea.distanceKm).toBeCloseTo(222.39, 2);
+  });
+});
+
 test('routes count only where no track has points', async () => {
   const route = `<rte><name>Plan</name><rtept lon='84' lat='28'/><rtept lat="28.1" lon="84"/></rte>`;
   const withTrack = (points) =>

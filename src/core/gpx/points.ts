@@ -21,7 +21,7 @@ const pointParser = new XMLParser({
 });
 
 const DECIMAL = /^\s*[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d{1,2})?\s*$/i;
-const NO_VALUE = /^\s*(NaN|null)?\s*$/;
+const NO_VALUE = /^\s*(NaN|null)?\s*$/i;
 
 const textOf = (nodes: XmlText): string => nodes.map((node) => node['#text']).join('');
 

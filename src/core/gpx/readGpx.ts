@@ -1,7 +1,8 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { getEncoding } from 'encoding-sniffer/sniffer';
 import { checkGpxSize, GpxError } from './gpxError';
-import { outlineGpx } from './outline';
+import { outlineGpx, type GpxOutline } from './outline';
+import { clearPlaceholderHeights, withoutPlaceholderPositions } from './placeholders';
 import { parsePoints, type GpxPoint } from './points';
 import { runSteps, type Progress } from './steps';
 
@@ -25,13 +26,20 @@ function* decode(bytes: Uint8Array): Generator<number, string> {
   return parts.join('');
 }
 
-function* parseBatches(batches: string[]): Generator<number, GpxPoint[]> {
+function* parseLines({
+  batches,
+  segmentStarts,
+}: GpxOutline['lines']): Generator<number, GpxPoint[][]> {
   const points: GpxPoint[] = [];
   for (const [index, batch] of batches.entries()) {
     parsePoints(batch, points);
     yield index / batches.length;
   }
-  return points;
+  clearPlaceholderHeights(points);
+  yield 1;
+  return withoutPlaceholderPositions(
+    segmentStarts.map((start, index) => points.slice(start, segmentStarts[index + 1])),
+  );
 }
 
 /** Reads a whole GPX file without holding the JS thread, or throws a `GpxError`. */
@@ -47,10 +55,5 @@ export async function readGpx(
     0.3,
   );
   if (lines.count === 0) throw new GpxError('no_points', 'No track points found');
-  const points = await runSteps(parseBatches(lines.batches), options, 0.3, 0.9);
-  const starts = lines.segmentStarts;
-  return {
-    name,
-    segments: starts.map((start, index) => points.slice(start, starts[index + 1])),
-  };
+  return { name, segments: await runSteps(parseLines(lines), options, 0.3, 0.9) };
 }

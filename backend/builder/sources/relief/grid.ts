@@ -1,3 +1,5 @@
+import { isGroundHeight } from '@core/geo/coordinates';
+
 /** Heights at evenly spaced points, row by row from the north-west. NaN is a void. */
 export interface HeightGrid {
   /** The position of the first point: the centre of the first cell. */
@@ -11,9 +13,8 @@ export interface HeightGrid {
   heights: Float32Array;
 }
 
-/** Files mark voids with -32768, -9999 and the like, and do not always declare it. */
 export function heightOrVoid(value: number): number {
-  return value > -500 && value < 9000 ? value : NaN;
+  return isGroundHeight(value) ? value : NaN;
 }
 
 /** Catmull-Rom weights of the four points around each of `count` evenly spaced positions. */
