@@ -108,6 +108,22 @@ test('The place sheet measures along the trail, says when it cannot, and drags, 
   expect(failed).toEqual([]);
 });
 
+test('The place sheet letters a Devanagari name in the bundled font, offline', async ({ page }) => {
+  test.skip(!hasShared, 'The sample pack has no Devanagari names.');
+  await downloadPack(page);
+  await goOffline(page);
+  await tapPlace(
+    page,
+    packContent().pois.find(({ name }) => name === 'Manang')!,
+  );
+  await expect(placeSheet(page)).toContainText('Village · मनाङ');
+  const loadedRanges = () =>
+    page.evaluate(() =>
+      [...document.fonts].flatMap((face) => (face.status === 'loaded' ? face.unicodeRange : [])),
+    );
+  await expect.poll(loadedRanges).toContainEqual(expect.stringContaining('U+900-97F'));
+});
+
 test('At 320 px and 200% text the stage card tucks away, and its controls are in reach', async ({
   page,
 }) => {

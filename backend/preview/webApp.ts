@@ -16,6 +16,13 @@ const INPUTS = [
   'package-lock.json',
 ];
 
+/** Served as their libraries ship them: Metro bundles neither this worker nor index.html's font. */
+const UNBUNDLED = {
+  'maplibre/maplibre-gl-worker.mjs': 'maplibre-gl/dist/maplibre-gl-worker.mjs',
+  'fonts/devanagari.woff2':
+    '@fontsource/noto-sans-devanagari/files/noto-sans-devanagari-devanagari-400-normal.woff2',
+};
+
 /** Runs Expo's command line with no network use and no telemetry. */
 export function runExpo(...args: string[]): void {
   const { status } = spawnSync(
@@ -48,11 +55,9 @@ export function buildWebAppIfStale(): Promise<void> {
     async () => {
       console.error('Building the web app');
       runExpo('export', '--platform', 'web', '--output-dir', WEB_APP_DIR);
-      // Metro cannot bundle MapLibre's worker, so it is served as the library ships it.
-      cpSync(
-        inProject('node_modules/maplibre-gl/dist/maplibre-gl-worker.mjs'),
-        join(WEB_APP_DIR, 'maplibre/maplibre-gl-worker.mjs'),
-      );
+      for (const [served, shipped] of Object.entries(UNBUNDLED)) {
+        cpSync(inProject('node_modules', shipped), join(WEB_APP_DIR, served));
+      }
       listFilesForOffline();
     },
   );
