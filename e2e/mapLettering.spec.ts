@@ -41,6 +41,9 @@ test.describe('the lettering of the real pack', () => {
     const stops = namesOf(pois.filter(({ isOvernight }) => isOvernight));
     await downloadPack(page);
     expect(await leadingPlaces(page, 'marks')).toEqual([...stops, ...passes].sort());
+    expect(await renderedFeatures(page, { layer: 'peak' })).toContainEqual(
+      expect.objectContaining({ label: 'Annapurna I' }),
+    );
     const { lon, lat, zoom } = await cameraOf(page);
     const [lonSpan, latSpan] = await page.evaluate(() => {
       const view = window.trekMap!.getBounds();

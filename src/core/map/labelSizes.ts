@@ -57,7 +57,7 @@ export const PASS_SIZES: LabelSizes = {
 /** In order of preference. A side pass is one that no route crosses. */
 export const PASS_ANCHORS: Record<'pass' | 'side-pass', LabelAnchor[]> = {
   pass: ['bottom-left', 'bottom', 'left', 'right', 'top'],
-  'side-pass': ['bottom-right', 'bottom', 'right', 'top', 'left'],
+  'side-pass': ['bottom', 'left', 'right', 'top'],
 };
 
 /** In order of preference. */

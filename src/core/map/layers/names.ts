@@ -10,6 +10,7 @@ import {
   isOneOf,
   markIcon,
   NAME,
+  nameAloneUntil,
   nameOverHeight,
   type MapLook,
 } from './parts';
@@ -77,12 +78,12 @@ export function peakLayer(look: MapLook): LayerSpecification {
       'icon-image': markIcon('peak', look),
       'icon-size': iconSize([7, 0.75], [12, 1]),
       'icon-padding': 0,
-      'text-field': [
+      'text-field': nameAloneUntil(9, [
         'case',
         ['has', 'name'],
         nameOverHeight(look),
         ['format', ['get', look.unit], { 'font-scale': 0.85 }],
-      ],
+      ]),
       'text-font': [MAP_FONTS.italic],
       'text-size': byZoom([7, 10], [13, 13]),
       'text-variable-anchor': ['top', 'bottom', 'left', 'right', 'bottom-right', 'top-right'],

@@ -69,3 +69,12 @@ export const nameOverHeight = ({ unit }: MapLook): Expression => [
   ['case', ['has', unit], ['concat', '\n', ['get', unit]], ''],
   { 'font-scale': 0.85 },
 ];
+
+/** From afar there is room only for the name. */
+export const nameAloneUntil = (zoom: number, label: Expression): Expression => [
+  'step',
+  ['zoom'],
+  ['format', NAME, {}],
+  zoom,
+  label,
+];

@@ -8,7 +8,7 @@ import {
   iconSize,
   inked,
   isOneOf,
-  NAME,
+  nameAloneUntil,
   nameOverHeight,
   type MapLook,
 } from './parts';
@@ -40,9 +40,7 @@ export function passNameLayer(id: 'pass' | 'side-pass', look: MapLook): SymbolLa
     filter: ['all', isOneOf('type', 'pass'), ['==', ['has', 'isMajor'], isCrossed]],
     layout: {
       'symbol-sort-key': ['get', 'rank'],
-      'text-field': isCrossed
-        ? nameOverHeight(look)
-        : ['step', ['zoom'], ['format', NAME, {}], 9, nameOverHeight(look)],
+      'text-field': isCrossed ? nameOverHeight(look) : nameAloneUntil(9, nameOverHeight(look)),
       'text-font': [MAP_FONTS.bold],
       'text-size': byZoom(...PASS_SIZES.textDp),
       'text-variable-anchor': PASS_ANCHORS[id],

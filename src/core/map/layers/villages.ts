@@ -19,7 +19,7 @@ import {
   inked,
   isOneOf,
   markIcon,
-  NAME,
+  nameAloneUntil,
   nameOverHeight,
   type MapLook,
 } from './parts';
@@ -56,7 +56,7 @@ export function stopNameLayers(look: MapLook): SymbolLayerSpecification[] {
   const palette = mapPalette(look.isDark);
   const paint = inked(palette.text, palette);
   const lettering: Layout = {
-    'text-field': ['step', ['zoom'], ['format', NAME, {}], 11, nameOverHeight(look)],
+    'text-field': nameAloneUntil(11, nameOverHeight(look)),
     'text-font': [MAP_FONTS.bold],
     'text-size': byZoom(...STOP_SIZES.textDp),
     'text-justify': 'auto',
@@ -104,7 +104,7 @@ export function villageLayers(look: MapLook): SymbolLayerSpecification[] {
     'icon-image': markIcon('village', look),
     'icon-size': iconSize([8, 0.45], [10, 0.55], [13, 0.8]),
     'icon-padding': 0,
-    'text-field': ['step', ['zoom'], ['format', NAME, {}], 13, nameOverHeight(look)],
+    'text-field': nameAloneUntil(13, nameOverHeight(look)),
     'text-font': [MAP_FONTS.regular],
     'text-size': byZoom([8, 10], [10, 11], [15, 14]),
     'text-justify': 'auto',
