@@ -157,6 +157,7 @@ test('checkpoints and health posts are told by their names', () => {
     { amenity: 'police', name: 'Police station' },
     { amenity: 'hospital' },
     { amenity: 'clinic', name: 'Dental Care' },
+    { amenity: 'hospital', name: 'Eye Care Centre' },
   ].map((tags, index) => point(north(index * 500), tags));
   expect(namesOf('checkpoint', { points })).toEqual(['ACAP Checkpost']);
   expect(namesOf('health', { points })).toEqual(['Health post near Start']);

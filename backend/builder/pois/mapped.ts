@@ -20,7 +20,7 @@ const isShut = oneOf('no', 'private');
 
 // In Nepal a "hotel" may only serve food, so that word alone does not promise a bed.
 const NAMES_A_LODGE = /lodge|guest ?-?house|home ?stay/i;
-const NAMES_OTHER_CARE = /\b(dental|vet|veterinary|animal|child ?care)\b/i;
+const NAMES_OTHER_CARE = /\b(dental|eye|vet|veterinary|animal|child ?care)\b/i;
 const NAMES_A_CHECKPOINT = /\bcheck(\b|po)/i;
 
 function waterKindOf(tags: Tags): 'spring' | 'tap' | null {

@@ -31,6 +31,7 @@ export function nameSkeleton(name = ''): string {
     .toLowerCase()
     .replace(LODGING_WORDS, '')
     .replace(/[vw]/g, 'b')
+    .replace(/ng+/g, 'n')
     .replace(/[^a-z\d]|[aeiouyh]/g, '')
     .replace(/(.)\1+/g, '$1');
 }

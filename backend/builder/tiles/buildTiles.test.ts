@@ -58,6 +58,7 @@ const sources = {
     points: [
       { tags: { natural: 'peak', name: 'Chulu', ele: '6584' }, at: [84.03, 28.74] },
       { tags: { natural: 'peak', name: 'चुलु', ele: '6100' }, at: [84.05, 28.74] },
+      { tags: { natural: 'peak', name: 'Manāṅ', ele: '5350' }, at: [83.92, 28.71] },
       { tags: { natural: 'peak' }, at: [84.07, 28.74] },
       { tags: { place: 'locality', name: 'Mananga' }, at: [83.912, 28.71] },
       { tags: { place: 'locality', name: 'Tanki' }, at: [83.913, 28.71] },
@@ -171,7 +172,7 @@ test('ways, water, ground and buildings are drawn by their kind', async () => {
   expect(await drawn('landmark')).toEqual([{ kind: 'temple' }]);
 });
 
-test('peaks have Latin names and heights, and no locality repeats a village', async () => {
+test('peaks have Latin names and heights, and no peak or locality repeats a village', async () => {
   const peaks = (await drawn('peak')).map(({ name, m }) => `${name ?? ''} ${m}`);
   expect(distinct(peaks)).toEqual([' 6,100\u00a0m', 'Chulu 6,584\u00a0m']);
   expect(distinct((await drawn('place')).map(({ name }) => name))).toEqual(['Ice Lake', 'Tanki']);

@@ -110,18 +110,16 @@ export function namedFeatures(
     pois.filter(({ type }) => type === 'village' || type === 'pass'),
     ({ lon, lat }) => [lon, lat],
   );
+  // The map data has a summit "Thoran Phedi", 800 m above the Thorong Phedi that people descend to.
   const repeatsVillage = ({ tags, at }: OsmPoint): boolean =>
-    LOCALITIES.test(tags.place ?? '') &&
     nearVillage(at, SAME_NAME_M).some(
       ({ item }) => nameSkeleton(item.name) === nameSkeleton(labelOf(tags)),
     );
   const points = osm.points.filter(({ at }) => liesWithin(region.bounds, ...at));
+  const unrepeated = points.filter((point) => !repeatsVillage(point));
   return {
-    peak: peakFeatures(peaksOf(points, summits)),
-    place: [
-      ...points.filter((point) => !repeatsVillage(point)).flatMap(placeOf),
-      ...lakeNames(osm),
-    ],
+    peak: peakFeatures(peaksOf(unrepeated, summits)),
+    place: [...unrepeated.flatMap(placeOf), ...lakeNames(osm)],
     landmark: points.flatMap(landmarkOf),
   };
 }
