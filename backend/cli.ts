@@ -9,7 +9,13 @@ const trek = new Command('trek')
 trek
   .option('--port <n>', 'port to listen on', '8787')
   .option('--no-open', 'do not open a browser')
-  .action(async (options) => (await import('./commands/start')).startCommand(options));
+  .usage('[options] [command]')
+  .argument('[unknown...]')
+  .passThroughOptions()
+  .action(async ([unknown], options) => {
+    if (unknown) throw new Refusal(`There is no command "${unknown}". trek --help lists them.`);
+    return (await import('./commands/start')).startCommand(options);
+  });
 
 trek
   .command('pack')
