@@ -94,6 +94,7 @@ test.each([
     (text) => Buffer.from(`<?xml version="1.0" encoding="ISO-8859-1"?>${text}`, 'latin1'),
   ],
   ['a doctype and CRLF', (text) => Buffer.from(`<!DOCTYPE gpx>${text.replace(/></g, '>\r\n<')}`)],
+  ['space in end tags', (text) => Buffer.from(text.replace(/(<\/\w+)>/g, '$1\n>'))],
   ['prefixed tags', (text) => Buffer.from(text.replace(/<(\/?)/g, '<$1g:'))],
 ])('%s gives the same result as a clean file', async (_, save) => {
   const text = track(CLIMB).replace('<trk>', '<trk><name>Höhenweg</name>');

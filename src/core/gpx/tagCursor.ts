@@ -1,7 +1,7 @@
 import { GpxError } from './gpxError';
 
 const DEEPEST_NESTING = 32;
-const TAG = /<(\/?)([^\s<>/"']{1,200})(?=[\s/>])[^<>"']*(?:(?:"[^"<]*"|'[^'<]*')[^<>"']*)*>/y;
+const START_TAG = /<([^\s<>/"']{1,200})(?=[\s/>])[^<>"']*(?:(?:"[^"<]*"|'[^'<]*')[^<>"']*)*>/y;
 const NOT_TAGS = [
   ['<!--', '-->'],
   ['<![CDATA[', ']]>'],
@@ -40,18 +40,10 @@ export class TagCursor {
     const second = xml[start + 1];
     if (second === '!' || second === '?') return this.skipNonTag();
 
-    TAG.lastIndex = start;
-    const match = TAG.exec(xml);
-    if (!match) throw xml.includes('>', start) ? this.malformed('a broken tag') : this.cutOff();
-    const fullName = match[2] ?? '';
-    this.nameEnd = start + 1 + fullName.length;
-    this.end = TAG.lastIndex;
-    this.name = fullName.slice(fullName.indexOf(':') + 1);
     this.opens = second !== '/';
+    const fullName = this.opens ? this.readStartTag() : this.readEndTag();
+    this.name = fullName.slice(fullName.indexOf(':') + 1);
     this.closes = !this.opens || xml[this.end - 2] === '/';
-    if (!this.opens && unclosed.pop() !== fullName) {
-      throw this.malformed(`an unexpected </${fullName}>`);
-    }
     this.depth = unclosed.length;
     if (!this.closes && unclosed.push(fullName) > DEEPEST_NESTING) {
       throw this.malformed(`tags nested more than ${DEEPEST_NESTING} deep`);
@@ -65,6 +57,26 @@ export class TagCursor {
       at = this.xml.indexOf('\n', at + 1);
     }
     return new GpxError('malformed', `The file is not valid XML: line ${line} has ${what}`);
+  }
+
+  private readStartTag(): string {
+    const { xml, start } = this;
+    START_TAG.lastIndex = start;
+    const fullName = START_TAG.exec(xml)?.[1];
+    if (!fullName) throw xml.includes('>', start) ? this.malformed('a broken tag') : this.cutOff();
+    this.nameEnd = start + 1 + fullName.length;
+    this.end = START_TAG.lastIndex;
+    return fullName;
+  }
+
+  private readEndTag(): string {
+    this.end = this.xml.indexOf('>', this.start) + 1;
+    if (this.end === 0) throw this.cutOff();
+    const fullName = this.xml.slice(this.start + 2, this.end - 1).trimEnd();
+    if (fullName !== this.unclosed.pop()) {
+      throw this.malformed(`an unexpected </${fullName.slice(0, 40)}>`);
+    }
+    return fullName;
   }
 
   private cutOff(): GpxError {
