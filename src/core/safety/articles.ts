@@ -25,6 +25,9 @@ export const SAFETY_CAVEAT =
 
 const ONLY_DESCENT = 'Drugs, oxygen and pressure bags only buy time. You still have to go down.';
 
+/** On each card that sends someone down, since a reader in a hurry opens only one. */
+const WAY_DOWN = 'From Thorong High Camp, go back down towards Manang, not over the pass.';
+
 export const SAFETY_ARTICLES: readonly SafetyArticle[] = [
   {
     id: 'ams',
@@ -70,7 +73,7 @@ Making yourself drink more will not keep it away.
 
 ## What to do
 
-1. **Go down 1,000 m, or until they are well.** Do not wait for morning or for a helicopter.
+1. **Go down 1,000 m, or until they are well.** Do not wait for morning or for a helicopter. ${WAY_DOWN}
 2. Never let them go alone.
 3. Decide for them. They are in no state to judge.
 4. Give oxygen if you have any.
@@ -102,7 +105,7 @@ It often starts in the night, and there may have been no AMS first.
 
 ## What to do
 
-1. **Go down about 1,000 m.** Do not wait for morning or for a helicopter.
+1. **Go down about 1,000 m.** Do not wait for morning or for a helicopter. ${WAY_DOWN}
 2. Carry them if you can.
 3. Keep them warm.
 4. Give oxygen if you have any.
@@ -145,7 +148,7 @@ ${ONLY_DESCENT}
     order: 5,
     summary: 'How to get help, with your position to read out.',
     bodyMarkdown: `
-1. **Start down now,** and arrange help on the way. A pony or a porter can carry someone who cannot walk.
+1. **Start down now,** and arrange help on the way. A pony or a porter can carry someone who cannot walk. ${WAY_DOWN}
 2. **Tell your guide and the lodge owner.** They can contact helicopter operators and know where one can land. A police post has a radio.
 3. **Ring your insurer's 24-hour line** to have a flight approved, and write down the case number. Otherwise operators ask to be paid first.
 4. **Be ready to give:**

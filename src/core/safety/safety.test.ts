@@ -47,3 +47,8 @@ describeWithShared('against the safety facts', () => {
     ).toEqual(listed.map(([, number, sources]) => [number, sources.includes('not confirmed')]));
   });
 });
+
+test.each(['hace', 'hape', 'descent', 'rescue'])('%s says to go back from High Camp', (id) => {
+  const { bodyMarkdown } = SAFETY_ARTICLES.find((article) => article.id === id);
+  expect(bodyMarkdown).toMatch(/From Thorong High Camp\W+go back/i);
+});
