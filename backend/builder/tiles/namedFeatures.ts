@@ -28,10 +28,13 @@ interface Peak {
   heightM?: number;
 }
 
+const isPeak = (tags: Tags): boolean => tags.natural === 'peak';
+const isLocality = (tags: Tags): boolean => LOCALITIES.test(tags.place ?? '');
+
 function peaksOf(points: OsmPoint[], summits: PublishedPoint[]): Peak[] {
   const nearSummit = indexByPlace(summits, ({ at }) => at);
   const mapped = points
-    .filter(({ tags, at }) => tags.natural === 'peak' && nearSummit(at, SAME_PEAK_M).length === 0)
+    .filter(({ tags, at }) => isPeak(tags) && nearSummit(at, SAME_PEAK_M).length === 0)
     .map(({ tags, at }) => ({ at, name: labelOf(tags), heightM: taggedHeight(tags.ele) }));
   return [...summits, ...mapped].filter(({ name, heightM }) => name || heightM);
 }
@@ -58,7 +61,7 @@ function peakFeatures(peaks: Peak[]): MapFeature<'peak'>[] {
 }
 
 function placeOf({ tags, at }: OsmPoint): MapFeature<'place'> | [] {
-  const name = LOCALITIES.test(tags.place ?? '') && labelOf(tags);
+  const name = isLocality(tags) && labelOf(tags);
   if (!name) return [];
   return {
     minZoom: TILE_ZOOMS.max,
@@ -111,10 +114,11 @@ export function namedFeatures(
     ({ lon, lat }) => [lon, lat],
   );
   // The map data has a summit "Thoran Phedi", 800 m above the Thorong Phedi that people descend to.
-  const repeatsVillage = ({ tags, at }: OsmPoint): boolean =>
-    nearVillage(at, SAME_NAME_M).some(
-      ({ item }) => nameSkeleton(item.name) === nameSkeleton(labelOf(tags)),
-    );
+  const repeatsVillage = ({ tags, at }: OsmPoint): boolean => {
+    if (!isPeak(tags) && !isLocality(tags)) return false;
+    const skeleton = nameSkeleton(labelOf(tags));
+    return nearVillage(at, SAME_NAME_M).some(({ item }) => nameSkeleton(item.name) === skeleton);
+  };
   const points = osm.points.filter(({ at }) => liesWithin(region.bounds, ...at));
   const unrepeated = points.filter((point) => !repeatsVillage(point));
   return {
